@@ -1,6 +1,8 @@
-<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
-  <item android:drawable="@color/splashscreen_background"/>
-  <item>
-    <bitmap android:gravity="center" android:src="@drawable/splashscreen_logo"/>
-  </item>
-</layer-list>
+<!-- assets/icon/background.svg -->
+<shape xmlns:android="http://schemas.android.com/apk/res/android">
+  <gradient
+    android:angle="315"
+    android:centerColor="@color/brand"
+    android:endColor="#022350"
+    android:startColor="#0A4A94" />
+</shape>

@@ -1,6 +1,5 @@
 <resources>
-  <color name="splashscreen_background">#003470</color>
-  <color name="iconBackground">#ffffff</color>
-  <color name="colorPrimary">#023c69</color>
-  <color name="notification_icon_color">#003470</color>
+  <color name="brand">#003470</color>
+  <color name="app_primary">#003470</color>
+  <color name="app_background">#F5F7FB</color>
 </resources>
