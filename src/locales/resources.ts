@@ -1,0 +1,9 @@
+import {en} from './en';
+
+export const RESOURCES = {en: {translation: en}};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
