@@ -1,0 +1,28 @@
+import {Component, type ReactNode} from 'react';
+import {FailureScreen} from './FailureScreen';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<
+  {children: ReactNode},
+  ErrorBoundaryState
+> {
+  state: ErrorBoundaryState = {hasError: false};
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return {hasError: true};
+  }
+
+  render(): ReactNode {
+    return this.state.hasError ? (
+      <FailureScreen
+        cause="renderError"
+        onRetry={() => this.setState({hasError: false})}
+      />
+    ) : (
+      this.props.children
+    );
+  }
+}

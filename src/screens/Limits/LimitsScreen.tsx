@@ -1,0 +1,3 @@
+export function LimitsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PurposePickerScreen(): null {
+  return null;
+}
