@@ -1,1 +1,3 @@
-export {};
+afterEach(() => {
+  jest.useRealTimers();
+});
