@@ -1,0 +1,61 @@
+import {writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import {build} from 'esbuild';
+
+const BLOCKING_DIRECTORY = path.join(__dirname, '../src/lib/blocking');
+
+// Shortened to keep the script under 10 kB. A name that the DOM, PageRules or a
+// page message also uses must not be listed.
+const INTERNAL_PROPERTY_NAMES = [
+  'checkLocation',
+  'denyLink',
+  'denyLoad',
+  'encodedPath',
+  'entries',
+  'hasHost',
+  'hostAndPath',
+  'kind',
+  'parameter',
+  'path',
+  'pattern',
+  'query',
+  'queryName',
+  'queryValue',
+  'reattach',
+  'refresh',
+  'setScope',
+  'setSelectors',
+  'stopAutoplay',
+  'updateLocks',
+  'video',
+  'videoUrl',
+];
+
+/** Returns top-level statements, which pageScript.ts wraps in a function. */
+async function compileEntryPoint(fileName: string): Promise<string> {
+  const {outputFiles} = await build({
+    entryPoints: [path.join(BLOCKING_DIRECTORY, 'page', fileName)],
+    bundle: true,
+    format: 'esm',
+    minify: true,
+    mangleProps: new RegExp(`^(${INTERNAL_PROPERTY_NAMES.join('|')})$`),
+    target: ['chrome105', 'safari17'],
+    write: false,
+  });
+  return outputFiles.map(({text}) => text.trim()).join('');
+}
+
+/** Hermes keeps no function source, so the app ships page code as strings. */
+export async function generatePageScript(): Promise<void> {
+  const guardCode = await compileEntryPoint('guardPage.ts');
+  const pauseCode = await compileEntryPoint('pausePage.ts');
+  await writeFile(
+    path.join(BLOCKING_DIRECTORY, 'pageCode.generated.ts'),
+    [
+      '// Generated from page/ by `npm run generate`. Do not edit.',
+      `export const GUARD_PAGE_CODE = ${JSON.stringify(guardCode)};`,
+      `export const PAUSE_PAGE_CODE = ${JSON.stringify(pauseCode)};`,
+      '',
+    ].join('\n'),
+  );
+}
