@@ -25,6 +25,7 @@ export class FakeAppProtection implements AppProtection {
   /** The launched app or the launcher; null once Errand returns to the foreground. */
   foregroundPackage: string | null = null;
   accessibilitySettingsOpenCount = 0;
+  readonly settingsRequests = new Emitter();
   private readonly clock: Clock;
   private readonly appLifecycle: FakeAppLifecycle;
   private readonly statusChanges = new Emitter();
@@ -52,6 +53,7 @@ export class FakeAppProtection implements AppProtection {
 
   openAccessibilitySettings(): void {
     this.accessibilitySettingsOpenCount += 1;
+    this.settingsRequests.emit();
   }
 
   disableService(): void {
@@ -98,6 +100,13 @@ export class FakeAppProtection implements AppProtection {
     this.setStatus({granted: this.state.granted, connected: false});
   }
 
+  setStatus({granted, connected}: ProtectionStatus): void {
+    if (granted !== this.state.granted || connected !== this.state.connected) {
+      Object.assign(this.state, {granted, connected});
+      this.statusChanges.emit();
+    }
+  }
+
   /** Runs by itself when a grace period expires. Call it after a clock change. */
   checkForegroundPackage(): void {
     clearTimeout(this.graceTimer);
@@ -124,10 +133,5 @@ export class FakeAppProtection implements AppProtection {
     this.appLifecycle.setForeground(false);
     this.foregroundPackage = packageName;
     this.checkForegroundPackage();
-  }
-
-  private setStatus(status: ProtectionStatus): void {
-    Object.assign(this.state, status);
-    this.statusChanges.emit();
   }
 }

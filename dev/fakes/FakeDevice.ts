@@ -6,7 +6,7 @@ let uuidCount = 0;
 export class FakeDevice implements Device {
   readonly os: Device['os'];
   readonly appVersion = '1.0.0';
-  readonly state: DeviceLocale = {
+  private readonly locale: DeviceLocale = {
     languageTags: ['en-US'],
     uses24HourClock: false,
     firstWeekday: 0,
@@ -20,7 +20,7 @@ export class FakeDevice implements Device {
   }
 
   getLocale(): DeviceLocale {
-    return {...this.state};
+    return {...this.locale};
   }
 
   createUuid(): string {
@@ -49,6 +49,6 @@ export class FakeDevice implements Device {
   }
 
   setLocale(locale: Partial<DeviceLocale>): void {
-    Object.assign(this.state, locale);
+    Object.assign(this.locale, locale);
   }
 }

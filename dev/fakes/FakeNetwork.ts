@@ -2,11 +2,11 @@ import type {Network, Unsubscribe} from '../../src/lib/services/system';
 import {Emitter} from './Emitter';
 
 export class FakeNetwork implements Network {
-  readonly state = {isOnline: true};
+  private online = true;
   private readonly changes = new Emitter<boolean>();
 
   isOnline(): boolean {
-    return this.state.isOnline;
+    return this.online;
   }
 
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe {
@@ -14,8 +14,8 @@ export class FakeNetwork implements Network {
   }
 
   setOnline(isOnline: boolean): void {
-    if (isOnline !== this.state.isOnline) {
-      this.state.isOnline = isOnline;
+    if (isOnline !== this.online) {
+      this.online = isOnline;
       this.changes.emit(isOnline);
     }
   }

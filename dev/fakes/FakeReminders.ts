@@ -7,7 +7,7 @@ import type {
 } from '../../src/lib/services/reminders';
 import type {Clock, Unsubscribe} from '../../src/lib/services/system';
 import type {Repeat} from '../../src/types/identifiers';
-import {LaunchEmitter} from './Emitter';
+import {Emitter, LaunchEmitter} from './Emitter';
 
 export interface FakeReminder {
   id: string;
@@ -71,6 +71,7 @@ export class FakeReminders implements Reminders {
     delivered: [],
   };
   readonly calls: RemindersCall[] = [];
+  readonly settingsRequests = new Emitter();
   channelName: string | null = null;
   private readonly clock: Clock;
   private readonly taps = new LaunchEmitter<string>();
@@ -131,6 +132,7 @@ export class FakeReminders implements Reminders {
 
   openExactAlarmSettings(): void {
     this.calls.push({method: 'openExactAlarmSettings'});
+    this.settingsRequests.emit();
   }
 
   subscribeToTaps(listener: (id: string) => void): Unsubscribe {

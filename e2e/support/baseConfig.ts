@@ -20,7 +20,7 @@ const PREVIEW_URL = RUNNING_PREVIEW_URL ?? `http://localhost:${METRO_PORT}`;
 process.env.E2E_RUN_ID ??= String(process.pid);
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.flatMap(command =>
@@ -57,7 +57,6 @@ export const BASE_CONFIG: PlaywrightTestConfig = {
     viewport: {width: 390, height: 844},
     hasTouch: true,
     locale: 'en-US',
-    timezoneId: 'UTC',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {

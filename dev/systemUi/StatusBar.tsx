@@ -1,0 +1,30 @@
+import {faBatteryFull} from '@fortawesome/free-solid-svg-icons/faBatteryFull';
+import {faPlane} from '@fortawesome/free-solid-svg-icons/faPlane';
+import {faSignal} from '@fortawesome/free-solid-svg-icons/faSignal';
+import {faWifi} from '@fortawesome/free-solid-svg-icons/faWifi';
+import {format} from 'date-fns/format';
+import type {ReactNode} from 'react';
+import type {Phone} from '../phone/Phone';
+
+export function StatusBar({phone}: {phone: Phone}): ReactNode {
+  const timePattern = phone.settings.timeFormat === '24h' ? 'HH:mm' : 'h:mm';
+  const networkIcons = phone.network.isOnline()
+    ? [faSignal, faWifi]
+    : [faPlane];
+  return (
+    // The time is generated content, so that a test's text query cannot match it.
+    <div
+      className="status-bar"
+      aria-hidden
+      data-time={format(phone.clock.getNow(), timePattern)}>
+      {[...networkIcons, faBatteryFull].map(({iconName, icon}) => {
+        const [width, height, , , path] = icon;
+        return (
+          <svg key={iconName} viewBox={`0 0 ${width} ${height}`}>
+            <path d={String(path)} />
+          </svg>
+        );
+      })}
+    </div>
+  );
+}

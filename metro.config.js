@@ -1,0 +1,18 @@
+const path = require('node:path');
+const {getDefaultConfig} = require('expo/metro-config');
+
+const UNBUNDLED_DIRECTORIES = ['build', 'server', 'test-results'];
+
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+}
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  ...UNBUNDLED_DIRECTORIES.map(createDirectoryPattern),
+];
+
+module.exports = config;
