@@ -7,6 +7,7 @@ function createProject(os) {
     preset: `jest-expo/${os}`,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
     testMatch: ['**/*.test.ts?(x)'],
+    testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
       pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
