@@ -1,0 +1,19 @@
+import {registerRootComponent} from 'expo';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {App} from './src/App';
+import {createNativeServices} from './src/lib/native/createNativeServices';
+
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+registerRootComponent(Root);
