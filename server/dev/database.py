@@ -1,0 +1,40 @@
+from alembic import command
+from alembic.config import Config
+from pydantic import PostgresDsn
+from sqlalchemy import Connection, text
+
+from app.database import build_engine_url, connect_or_exit
+from dev.processes import SERVER_DIRECTORY
+
+DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/errand_dev"
+
+
+def build_broker_url(database_url: PostgresDsn) -> str:
+    return "sqla+" + build_engine_url(database_url).render_as_string(hide_password=False)
+
+
+def connect_to_maintenance_database(database_url: PostgresDsn) -> Connection:
+    connection = connect_or_exit(build_engine_url(database_url).set(database="postgres"))
+    return connection.execution_options(isolation_level="AUTOCOMMIT")
+
+
+def create_database_if_absent(database_url: PostgresDsn) -> None:
+    name = str(build_engine_url(database_url).database)
+    with connect_to_maintenance_database(database_url) as connection:
+        query = text("SELECT true FROM pg_database WHERE datname = :name")
+        if not connection.scalar(query, {"name": name}):
+            quoted_name = connection.dialect.identifier_preparer.quote(name)
+            connection.execute(
+                text(f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING UTF8")
+            )
+
+
+def build_alembic_config(database_url: PostgresDsn) -> Config:
+    return Config(
+        toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
+    )
+
+
+def prepare_database(database_url: PostgresDsn) -> None:
+    create_database_if_absent(database_url)
+    command.upgrade(build_alembic_config(database_url), "head")
