@@ -100,6 +100,9 @@ function parsePathPrefix(
     return {error: 'invalidPath'};
   }
   const pattern = url.path;
+  if (countCodePoints(pattern) > MAX_RULE_LENGTH) {
+    return {error: 'tooLong'};
+  }
   const blocksStartUrl = getStartUrlTemplates(config, platformId).some(
     template => hasPathPrefix(parseUrl(template)?.path ?? '', pattern),
   );

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import {BLOCK_REASONS} from './decisions';
-import type {DenyDecision} from './decisions';
+import type {DenyDecision, NavigationState} from './decisions';
+import {isSignInKind} from './evaluateRoute';
 import type {NavigationPolicy} from './navigationPolicy';
 import {PAGE_MESSAGE_SOURCE} from './pageRules';
 import {findRouteKind} from './platformRoutes';
+import {isHandoffKind} from './routeTable';
 
 const MAX_MESSAGE_LENGTH = 200;
 
@@ -21,17 +23,22 @@ const decisionSchema = z.discriminatedUnion('action', [
 export function parsePageMessage(
   data: string,
   sourceUrl: string,
-  {platform}: NavigationPolicy,
+  {platform, initialState}: NavigationPolicy,
+  state: NavigationState = initialState,
 ): DenyDecision | null {
-  if (data.length > MAX_MESSAGE_LENGTH) {
+  const sourceKind = findRouteKind(sourceUrl, platform);
+  if (sourceKind === null || isHandoffKind(sourceKind)) {
     return null;
   }
-  const sourceKind = findRouteKind(sourceUrl, platform);
-  if (
-    sourceKind === null ||
-    sourceKind === 'appLink' ||
-    sourceKind === 'redirector'
-  ) {
+  const decision = parseDecision(data);
+  // The page cannot tell that the previous origin was a sign-in page.
+  return decision && isSignInKind(state.routeKind)
+    ? {action: 'signInExit'}
+    : decision;
+}
+
+function parseDecision(data: string): DenyDecision | null {
+  if (data.length > MAX_MESSAGE_LENGTH) {
     return null;
   }
   try {

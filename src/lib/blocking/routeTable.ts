@@ -41,6 +41,11 @@ export function isFeedKind(kind: RouteKind): kind is 'feed' | 'shortVideo' {
   return kind === 'feed' || kind === 'shortVideo';
 }
 
+/** These routes are not pages: they lead to another address or to an app. */
+export function isHandoffKind(kind: RouteKind): boolean {
+  return kind === 'redirector' || kind === 'appLink';
+}
+
 /**
  * A page of the platform that no pattern matches is `allowed`. Returns null
  * for another site, and for an app scheme unless it is a redirector.

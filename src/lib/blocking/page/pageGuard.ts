@@ -2,7 +2,7 @@ import type {AllowDecision, DenyDecision} from '../decisions';
 import {evaluateRoute, isSignInKind} from '../evaluateRoute';
 import {PAGE_MESSAGE_SOURCE} from '../pageRules';
 import type {PageRules} from '../pageRules';
-import {compileRouteTable, findRoute} from '../routeTable';
+import {compileRouteTable, findRoute, isHandoffKind} from '../routeTable';
 import {installAutoplayGuard} from './autoplayGuard';
 import {captureEvents} from './events';
 import {installHidingSheet} from './hidingSheet';
@@ -42,7 +42,7 @@ export function createPageGuard(rules: PageRules): PageGuard {
   function evaluateUrl(href: string): AllowDecision | DenyDecision | null {
     const url = resolveUrl(href);
     const route = url && findRoute(url, routeTable);
-    return route && route.kind !== 'redirector' && route.kind !== 'appLink'
+    return route && !isHandoffKind(route.kind)
       ? evaluateRoute(url, route, rules.restrictions, loadState(state))
       : null;
   }
