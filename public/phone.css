@@ -14,6 +14,33 @@ body,
   scrollbar-width: none;
 }
 
+/* The rules up to .system-ui give react-native-web's controls a phone's look and size. */
+:is(input, textarea, select, div:not([role])):focus {
+  outline: none;
+}
+
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100% !important;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    left: 2px !important;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    box-shadow: 0 1px 3px #0004 !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 22px !important;
+  }
+}
+
 .system-ui {
   display: contents;
   color: #fff;
@@ -32,11 +59,16 @@ body,
   }
 }
 
-/* The blend mode keeps white legible on both light and dark screens. */
+/* Black on a light screen and white on a dark one. A mask gives the shape. */
+.status-bar::before,
+.status-icon,
+.home-indicator {
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
@@ -50,20 +82,22 @@ body,
 
   &::before {
     content: attr(data-time);
-    flex: 1;
-  }
-
-  svg {
-    height: 14px;
-    fill: currentColor;
+    margin-right: auto;
+    color: transparent;
+    -webkit-mask: linear-gradient(#000, #000) text;
   }
 }
 
+.status-icon {
+  width: 18px;
+  height: 15px;
+  mask: center / contain no-repeat;
+}
+
 .home-indicator {
-  inset: auto 33% 8px;
+  inset: auto calc(50% - 66px) 8px;
   height: 5px;
   border-radius: 3px;
-  background: #fff;
 }
 
 .other-app {

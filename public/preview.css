@@ -12,7 +12,9 @@ body {
   background: light-dark(#dde4ee, #060a14);
   color: light-dark(#111827, #f1f5fb);
   font:
-    13px/1.4 system-ui,
+    13px/1.4 Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 
@@ -30,6 +32,8 @@ main {
   height: clamp(568px, 100dvh - 56px, 844px);
   border: 11px solid #0b0d12;
   border-radius: 56px;
+  outline: 2px solid #0b0d12;
+  outline-offset: -12px;
   background: #003470;
   box-shadow:
     0 0 0 2px #59616f,
@@ -128,6 +132,7 @@ button:disabled {
     height: 100%;
     border: 0;
     border-radius: 0;
+    outline: none;
     box-shadow: none;
   }
 }

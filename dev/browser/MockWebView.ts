@@ -14,6 +14,7 @@ import {
   type PageHost,
   type PageWindow,
 } from './createPageWindow';
+import {MemoryStorage} from './MemoryStorage';
 
 const LOAD_DELAY_MS = 150;
 const SLOW_LOAD_DELAY_MS = 60_000;
@@ -26,13 +27,13 @@ interface HistoryEntry {
 
 /** A web view over the mock sites. Each document gets a new blank frame in `container`. */
 export class MockWebView implements BrowserHandle, PageHost {
-  readonly sessionItems = new Map<string, string>();
   private readonly container: HTMLElement;
   private readonly phone: Phone;
   private readonly getProps: () => BrowserProps;
   private readonly mountProps: BrowserProps;
   private readonly backend: MockBackend;
   private readonly entries: HistoryEntry[] = [];
+  private readonly storageByOrigin: Record<string, MemoryStorage> = {};
   private page: PageWindow | null = null;
   private loadTimer: ReturnType<typeof setTimeout> | undefined;
   private isDestroyed = false;
@@ -65,6 +66,10 @@ export class MockWebView implements BrowserHandle, PageHost {
 
   getUrl(): URL {
     return new URL(this.entries.at(-1)?.url ?? this.mountProps.startUrl);
+  }
+
+  getSessionStorage(): MemoryStorage {
+    return (this.storageByOrigin[this.getUrl().origin] ??= new MemoryStorage());
   }
 
   loadUrl(href: string, mode: HistoryMode): void {

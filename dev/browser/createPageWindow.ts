@@ -1,3 +1,5 @@
+import type {MemoryStorage} from './MemoryStorage';
+
 export type HistoryMode = 'push' | 'replace';
 
 /** The parts of a web view that a page can reach. URLs are the platform's. */
@@ -8,7 +10,7 @@ export interface PageHost {
   changeUrl(url: string, mode: HistoryMode): void;
   goBack(): void;
   postMessage(data: string): void;
-  readonly sessionItems: Map<string, string>;
+  getSessionStorage(): MemoryStorage;
 }
 
 const URL_PARTS = [
@@ -38,17 +40,6 @@ function createLocation(host: PageHost): object {
     Object.defineProperty(location, part, {get: () => host.getUrl()[part]});
   }
   return location;
-}
-
-/** Scoped to one web view and one origin. */
-function createSessionStorage(host: PageHost): object {
-  const getItemKey = (key: string): string => `${host.getUrl().origin} ${key}`;
-  const items = host.sessionItems;
-  return {
-    getItem: (key: string) => items.get(getItemKey(key)) ?? null,
-    setItem: (key: string, value: string) => items.set(getItemKey(key), value),
-    removeItem: (key: string) => items.delete(getItemKey(key)),
-  };
 }
 
 export interface PageWindow {
@@ -90,7 +81,7 @@ export function createPageWindow(
   });
   const globals = {
     location: createLocation(host),
-    sessionStorage: createSessionStorage(host),
+    sessionStorage: host.getSessionStorage(),
     window,
     self: window,
     top: window,

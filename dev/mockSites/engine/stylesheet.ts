@@ -18,6 +18,7 @@ header { display: flex; align-items: center; justify-content: space-between; hei
 main { flex: 1; padding-bottom: 12px; }
 footer { position: sticky; bottom: 0; display: flex; border-top: 1px solid var(--surface); background: var(--background); }
 footer > * { flex: auto; }
+html { scroll-padding-bottom: 60px; }
 form, .mock-fields { display: grid; gap: 10px; margin: 12px 14px; }
 input, textarea { width: 100%; padding: 11px 14px; border: 0; border-radius: 12px; background: var(--surface); color: inherit; font: inherit; }
 ::placeholder { color: var(--secondary); }
