@@ -4,8 +4,7 @@ import type {ReceiptStatus} from './receiptStatus';
 
 /** `unverified`: the app store has a purchase that the server has not confirmed yet. */
 export type ProStatus =
-  | {kind: 'free' | 'unverified'}
-  | {kind: 'active' | 'expired'; expiresAt: Date};
+  {kind: 'free' | 'unverified' | 'expired'} | {kind: 'active'; expiresAt: Date};
 
 /** Zero or less once `entitlement` has expired, and when it has no expiry. */
 export function getMsUntilExpiry(
@@ -36,7 +35,11 @@ export function applyVerification(
   }
   const expiresAt = new Date(response.expiresAt);
   // A replayed earlier purchase ended before the stored one was last verified.
-  if (stored?.pro && !response.pro && expiresAt < new Date(stored.lastVerifiedAt)) {
+  if (
+    stored?.pro &&
+    !response.pro &&
+    expiresAt < new Date(stored.lastVerifiedAt)
+  ) {
     return stored;
   }
   return {
@@ -51,14 +54,11 @@ export function getProStatus(
   entitlement: Entitlement | null,
   receiptStatus: ReceiptStatus,
 ): ProStatus {
-  if (!entitlement?.pro && receiptStatus === 'unverified') {
+  if (entitlement?.pro && entitlement.expiresAt) {
+    return {kind: 'active', expiresAt: new Date(entitlement.expiresAt)};
+  }
+  if (receiptStatus === 'unverified') {
     return {kind: 'unverified'};
   }
-  if (!entitlement?.expiresAt) {
-    return {kind: 'free'};
-  }
-  return {
-    kind: entitlement.pro ? 'active' : 'expired',
-    expiresAt: new Date(entitlement.expiresAt),
-  };
+  return {kind: entitlement ? 'expired' : 'free'};
 }
