@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {TextButton} from '../../components/TextButton';
+import type {ProStatus} from '../../lib/entitlement/entitlement';
+import {SubscriptionTerms} from './SubscriptionTerms';
+import type {Price} from './usePrice';
+import type {StoreActions} from './useStoreActions';
+
+const MAIN_ACTIONS = {
+  free: 'buy',
+  expired: 'buy',
+  unverified: 'checkAgain',
+  active: 'manage',
+} as const;
+
+const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
+
+interface PaywallFooterProps {
+  status: ProStatus;
+  price: Price;
+  actions: StoreActions;
+  onReloadPrice(): void;
+}
+
+export function PaywallFooter({
+  status,
+  price,
+  actions: {runningAction, runAction},
+  onReloadPrice,
+}: PaywallFooterProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const mainAction = MAIN_ACTIONS[status.kind];
+  return (
+    <>
+      {status.kind !== 'unverified' && (
+        <SubscriptionTerms status={status} price={price} />
+      )}
+      {mainAction === 'buy' && price.status === 'unavailable' ? (
+        <Button label={t('common.retry')} onPress={onReloadPrice} />
+      ) : (
+        <Button
+          label={t(`pro.${mainAction}`)}
+          disabled={mainAction === 'buy' && price.status === 'loading'}
+          loading={runningAction === mainAction}
+          onPress={() => runAction(mainAction)}
+        />
+      )}
+      <View style={styles.links}>
+        {status.kind !== 'active' && (
+          <TextButton
+            label={t(
+              runningAction === 'restore' ? 'pro.restoring' : 'pro.restore',
+            )}
+            color="onSurface"
+            onPress={() => runAction('restore')}
+          />
+        )}
+        {LEGAL_DOCUMENTS.map(document => (
+          <TextButton
+            key={document}
+            label={t(`pro.${document}`)}
+            color="onSurfaceVariant"
+            onPress={() => navigation.navigate('LegalDocument', {document})}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 28,
+    marginTop: -4,
+    marginBottom: -8,
+  },
+});
