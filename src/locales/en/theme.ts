@@ -1,1 +1,31 @@
-export const theme = {};
+export const theme = {
+  title: 'Theme',
+  modes: {system: 'System', light: 'Light', dark: 'Dark', custom: 'Custom'},
+  systemDetail: 'Follows your phone',
+  customDetail: 'Pick your own color',
+  customLocked: 'Part of Pro. Try it here first',
+  customKept: 'Kept for when Pro is back',
+  preview: 'Preview',
+  previewLabel: 'A sample of the theme',
+  accentColor: 'Accent color',
+  base: 'Base',
+  bases: {light: 'Light base', dark: 'Dark base'},
+  unlock: 'Use it with Pro',
+  accents: {
+    teal: 'Teal',
+    sky: 'Sky',
+    blue: 'Blue',
+    violet: 'Violet',
+    orchid: 'Orchid',
+    rose: 'Rose',
+    orange: 'Orange',
+    gold: 'Gold',
+    green: 'Green',
+    slate: 'Slate',
+  },
+  sample: {
+    headline: 'What do you need?',
+    detail: 'One task, then back to your day',
+    action: 'Start',
+  },
+};
