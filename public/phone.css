@@ -29,6 +29,7 @@ div:has(> input[role='switch']) {
   }
 
   > :nth-child(2) {
+    top: 2px;
     left: 2px !important;
     width: 27px !important;
     height: 27px !important;
