@@ -33,12 +33,12 @@ export function createAppProtection(): AppProtection {
           listener(packageName);
         }
       }
-      const subscriptions = [
-        nativeModule.addListener('onIntercept', deliverPendingIntercept),
-        AppState.addEventListener('change', deliverPendingIntercept),
-      ];
+      const subscription = AppState.addEventListener(
+        'change',
+        deliverPendingIntercept,
+      );
       deliverPendingIntercept();
-      return () => subscriptions.forEach(subscription => subscription.remove());
+      return () => subscription.remove();
     },
     launchApp: packageName => nativeModule.launchApp(packageName),
     goToLauncher: () => nativeModule.goToLauncher(),
