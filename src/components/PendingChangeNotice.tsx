@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useFormatter} from '../hooks/useFormatter';
 import {useNow} from '../hooks/useNow';
+import {usePendingChange} from '../hooks/usePendingChange';
 import {cancelPendingChange} from '../lib/store/changes';
-import {useCollection, useStores} from '../lib/store/StoresContext';
-import {findPendingChange} from '../lib/strictMode/pendingChanges';
+import {useStores} from '../lib/store/StoresContext';
 import {useTheme} from '../styles/theme';
 import {GAP, RADIUS} from '../styles/tokens';
 import type {ChangeKey, PendingChange} from '../types/pendingChange';
@@ -28,7 +28,7 @@ export function PendingChangeNotice({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const stores = useStores();
-  const pending = findPendingChange(useCollection('pendingChanges'), key);
+  const pending = usePendingChange(key);
   if (!pending) {
     return null;
   }

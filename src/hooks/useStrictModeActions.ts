@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useShowSnackbar} from '../components/Snackbar';
+import {clampLimits} from '../lib/limits/platformLimits';
 import {useServices} from '../lib/services/ServicesContext';
 import {addProtectedApp} from '../lib/store/addProtectedApp';
 import {submitChange, type ChangeOutcome} from '../lib/store/changes';
@@ -65,8 +66,12 @@ export function useStrictModeActions(): StrictModeActions {
   }
 
   return {
-    savePlatformLimits: (recordId, value) =>
-      requestChange({kind: 'platformLimits', recordId, value}),
+    savePlatformLimits: (recordId, limits) =>
+      requestChange({
+        kind: 'platformLimits',
+        recordId,
+        value: clampLimits(limits),
+      }),
     saveRoutine: value =>
       requestChange({kind: 'routine', recordId: value.id, value}),
     deleteRoutine: recordId =>

@@ -8,6 +8,7 @@ import type {SessionCheckpoint} from '../../types/session';
 import type {Settings} from '../../types/settings';
 import type {UsageDay} from '../../types/usage';
 import {findPlatformByPackage, type AppConfig} from '../config/appConfig';
+import {getPlatform} from '../platforms/platforms';
 import {
   findActiveRoutine,
   findRoutinesEnd,
@@ -15,7 +16,6 @@ import {
 } from '../routines/schedule';
 import {getDayKey} from '../time/dayKey';
 import {applyCheckpoint, getUsageDay} from '../usage/usage';
-import {getPlatformLimits} from './platformLimits';
 
 /** A platform in Errand's browser, or a protected native app. */
 export type AccessTarget = {platformId: PlatformId} | {packageName: string};
@@ -85,9 +85,14 @@ export function getAccess(
 }
 
 function getDailyLimit(target: AccessTarget, data: AccessData): DailyLimit {
+  const {defaultDailyLimitMin} = data.settings;
   if ('platformId' in target) {
     const {platformId} = target;
-    const {dailyLimitMin} = getPlatformLimits(data, platformId);
+    const {dailyLimitMin} = getPlatform(
+      data.platforms,
+      platformId,
+      defaultDailyLimitMin,
+    );
     return {targetId: platformId, platformId, dailyLimitMin};
   }
   const platform = findPlatformByPackage(data.config, target.packageName);
@@ -100,7 +105,7 @@ function getDailyLimit(target: AccessTarget, data: AccessData): DailyLimit {
   return {
     targetId: target.packageName,
     platformId: null,
-    dailyLimitMin: app?.dailyLimitMin ?? data.settings.defaultDailyLimitMin,
+    dailyLimitMin: app?.dailyLimitMin ?? defaultDailyLimitMin,
   };
 }
 

@@ -4,7 +4,7 @@ import type {Access} from './access';
 
 export const OVER_LIMIT_SESSION_SECONDS = 2 * 60;
 const MAX_EXTENSION_SECONDS = 5 * 60;
-const MAX_GRACE_SECONDS = 5 * 60;
+export const MAX_GRACE_SECONDS = 5 * 60;
 
 interface SessionPlan {
   purpose: Purpose;

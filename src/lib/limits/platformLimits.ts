@@ -1,10 +1,9 @@
 import type {PlatformId} from '../../types/identifiers';
 import type {PlatformLimits} from '../../types/pendingChange';
 import type {Platform} from '../../types/platform';
-import type {Settings} from '../../types/settings';
-
-export const DAILY_LIMIT_PRESETS = [15, 30, 45, 60];
-const INITIAL_SESSION_MIN = 10;
+import type {ProtectedApp} from '../../types/protectedApp';
+import {findPlatformByPackage, type AppConfig} from '../config/appConfig';
+import {getEnabledPlatforms} from '../platforms/platforms';
 
 /** Shortens the default session to the daily limit. */
 export function clampLimits({
@@ -17,15 +16,15 @@ export function clampLimits({
   };
 }
 
-/** Returns the defaults for a platform that was never added. */
-export function getPlatformLimits(
-  {platforms, settings}: {platforms: readonly Platform[]; settings: Settings},
-  platformId: PlatformId,
-): PlatformLimits {
-  return clampLimits(
-    platforms.find(({id}) => id === platformId) ?? {
-      dailyLimitMin: settings.defaultDailyLimitMin,
-      defaultSessionMin: INITIAL_SESSION_MIN,
-    },
+/** Returns the platforms on Home, then those whose limit only a protected app uses. */
+export function getLimitedPlatformIds(
+  config: AppConfig,
+  platforms: readonly Platform[],
+  protectedApps: readonly ProtectedApp[],
+): PlatformId[] {
+  const enabledIds = getEnabledPlatforms(platforms).map(({id}) => id);
+  const appPlatformIds = protectedApps.flatMap(
+    ({packageName}) => findPlatformByPackage(config, packageName)?.id ?? [],
   );
+  return [...new Set([...enabledIds, ...appPlatformIds])];
 }

@@ -1,10 +1,12 @@
+import type {PlatformId} from '../../types/identifiers';
 import type {
   ChangeKind,
   ChangeValue,
   RecordId,
 } from '../../types/pendingChange';
+import type {Platform} from '../../types/platform';
 import {upsertById} from '../arrays';
-import {getPlatformLimits} from '../limits/platformLimits';
+import {getPlatform} from '../platforms/platforms';
 import type {CollectionStore} from './CollectionStore';
 import type {Stores} from './stores';
 
@@ -51,22 +53,18 @@ function createPlatformAccessor({
   platforms,
   settings,
 }: Stores): Accessors['platformLimits'] {
+  const readValue = (id: PlatformId): Platform =>
+    getPlatform(
+      platforms.getValue(),
+      id,
+      settings.getValue().defaultDailyLimitMin,
+    );
   return {
-    readValue: id =>
-      getPlatformLimits(
-        {platforms: platforms.getValue(), settings: settings.getValue()},
-        id,
-      ),
+    readValue,
     writeValue: (id, limits) =>
-      platforms.updateValue(records => {
-        // A protected app can share the limit of a platform that was never added.
-        const platform = records.find(record => record.id === id) ?? {
-          id,
-          enabled: false,
-          order: records.length,
-        };
-        return upsertById(records, {...platform, ...limits});
-      }),
+      platforms.updateValue(records =>
+        upsertById(records, {...readValue(id), ...limits}),
+      ),
   };
 }
 

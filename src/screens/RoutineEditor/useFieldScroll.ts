@@ -1,0 +1,29 @@
+import {useEffect, useRef, useState, type Ref} from 'react';
+import type {LayoutChangeEvent, ScrollView} from 'react-native';
+
+interface FieldScroll<Field> {
+  scrollRef: Ref<ScrollView>;
+  /** Returns the `onLayout` handler of `field`, which is a direct child of the scroll view. */
+  trackLayout(field: Field): (event: LayoutChangeEvent) => void;
+  /** Scrolls after the next render, so that a new error message is part of the content. */
+  scrollToField(field: Field): void;
+}
+
+export function useFieldScroll<Field>(): FieldScroll<Field> {
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsets] = useState(() => new Map<Field, number>());
+  const [request, setRequest] = useState<{field: Field} | null>(null);
+
+  useEffect(() => {
+    if (request) {
+      scrollRef.current?.scrollTo({y: offsets.get(request.field)});
+    }
+  }, [offsets, request]);
+
+  return {
+    scrollRef,
+    trackLayout: field => event =>
+      offsets.set(field, event.nativeEvent.layout.y),
+    scrollToField: field => setRequest({field}),
+  };
+}
