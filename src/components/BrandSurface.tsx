@@ -1,9 +1,8 @@
-import {useId, type ReactNode} from 'react';
+import {useId, useMemo, type ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-import {BRAND_GRADIENT} from '../styles/palettes';
-import {BRAND_THEME} from '../styles/theme';
+import {createTheme, useTheme} from '../styles/theme';
 
 /** Draws the brand gradient and gives its children the theme that suits it. */
 export function BrandSurface({
@@ -11,9 +10,20 @@ export function BrandSurface({
   style,
   ...props
 }: ViewProps): ReactNode {
+  const {brand} = useTheme();
+  const theme = useMemo(
+    () => createTheme(brand.palette, 'dark', brand),
+    [brand],
+  );
   const gradientId = useId();
   return (
-    <View style={[styles.surface, style]} {...props}>
+    <View
+      style={[
+        styles.surface,
+        {backgroundColor: brand.palette.background},
+        style,
+      ]}
+      {...props}>
       <View style={StyleSheet.absoluteFill}>
         <Svg
           width="100%"
@@ -22,19 +32,19 @@ export function BrandSurface({
           preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0.2" y1="0" x2="0.8" y2="1">
-              {BRAND_GRADIENT.map((color, index) => (
-                <Stop key={color} offset={index / 2} stopColor={color} />
+              {brand.gradient.map((color, index) => (
+                <Stop key={index} offset={index / 2} stopColor={color} />
               ))}
             </LinearGradient>
           </Defs>
           <Rect width={1} height={1} fill={`url(#${gradientId})`} />
         </Svg>
       </View>
-      <ThemeProvider theme={BRAND_THEME}>{children}</ThemeProvider>
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: {overflow: 'hidden', backgroundColor: BRAND_THEME.colors.background},
+  surface: {overflow: 'hidden'},
 });

@@ -44,7 +44,7 @@ export function ProgressRing({
     <View
       style={[styles.ring, {width: size, height: size, padding: strokeWidth}]}>
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle {...circleProps} stroke={colors.surfaceVariant} />
+        <Circle {...circleProps} stroke={colors.outlineVariant} />
         {shownProgress > 0 && (
           <Circle
             {...circleProps}

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   field: {gap: 8},
   singleLine: {height: FIELD_HEIGHT},
   outline: {borderRadius: RADIUS.control},
-  afterIcon: {paddingLeft: 40},
+  afterIcon: {marginLeft: 24},
   icon: {
     position: 'absolute',
     left: CARD_PADDING,

@@ -18,7 +18,7 @@ export const LIGHT_PALETTE = {
   error: '#B42318',
   errorContainer: '#FDE6E6',
   /** Switch tracks, dots and progress lines. Too light for text. */
-  accent: '#0F9D8A',
+  accent: '#0D9488',
   chartBar: '#B9CBE8',
 };
 
@@ -43,7 +43,7 @@ export const DARK_PALETTE: Palette = {
   routineContainer: '#2A2657',
   error: '#FFA8A0',
   errorContainer: '#451C1F',
-  accent: '#14B8A6',
+  accent: '#0E9F90',
   chartBar: '#31466F',
 };
 
@@ -54,16 +54,16 @@ export const BRAND_PALETTE: Palette = {
   ...DARK_PALETTE,
   background: '#003470',
   surface: '#FFFFFF14',
-  surfaceVariant: '#FFFFFF24',
+  surfaceVariant: '#FFFFFF14',
   onSurface: '#FFFFFF',
   onSurfaceVariant: '#BCD0EE',
   outline: '#FFFFFF52',
   outlineVariant: '#FFFFFF24',
   primary: '#5EEAD4',
   onPrimary: '#022350',
-  primaryContainer: '#FFFFFF1A',
+  primaryContainer: '#FFFFFF14',
   success: '#5EEAD4',
-  successContainer: '#5EEAD424',
+  successContainer: '#5EEAD41A',
   accent: '#5EEAD4',
 };
 

@@ -7,6 +7,7 @@ import {
 } from 'react-native-paper';
 import {
   BACKDROP_COLOR,
+  BRAND_GRADIENT,
   BRAND_PALETTE,
   DARK_PALETTE,
   LIGHT_PALETTE,
@@ -14,13 +15,26 @@ import {
 } from './palettes';
 import {FONT_FAMILY} from './typography';
 
-export type Theme = MD3Theme & {colors: Palette};
+/** A gradient, and the palette for content on it. */
+export interface Brand {
+  gradient: readonly string[];
+  palette: Palette;
+}
+
+export type Theme = MD3Theme & {colors: Palette; brand: Brand};
+
+const DEFAULT_BRAND: Brand = {gradient: BRAND_GRADIENT, palette: BRAND_PALETTE};
 
 /** Sets every Material color role from `palette`. */
-export function createTheme(palette: Palette, base: 'light' | 'dark'): Theme {
+export function createTheme(
+  palette: Palette,
+  base: 'light' | 'dark',
+  brand: Brand = DEFAULT_BRAND,
+): Theme {
   const inversePalette = base === 'dark' ? LIGHT_PALETTE : DARK_PALETTE;
   return {
     ...(base === 'dark' ? MD3DarkTheme : MD3LightTheme),
+    brand,
     fonts: configureFonts({
       config: {
         fontFamily: FONT_FAMILY.medium,
@@ -64,7 +78,6 @@ export function createTheme(palette: Palette, base: 'light' | 'dark'): Theme {
 
 export const LIGHT_THEME = createTheme(LIGHT_PALETTE, 'light');
 export const DARK_THEME = createTheme(DARK_PALETTE, 'dark');
-export const BRAND_THEME = createTheme(BRAND_PALETTE, 'dark');
 
 export function useTheme(): Theme {
   return usePaperTheme<Theme>();
