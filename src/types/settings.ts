@@ -15,6 +15,8 @@ export const settingsSchema = z.object({
     .nullable(),
   language: z.enum(['system', ...LANGUAGES]),
   protectionEnabled: z.boolean(),
+  /** True from accepting the disclosure until the permission is first granted. */
+  protectionSetupPending: z.boolean(),
   strictMode: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -26,5 +28,6 @@ export const DEFAULT_SETTINGS: Settings = {
   customTheme: null,
   language: 'system',
   protectionEnabled: false,
+  protectionSetupPending: false,
   strictMode: false,
 };

@@ -6,22 +6,37 @@ const JOURNAL_KEY = getStorageKey('journal');
 
 /**
  * A change to several keys. AsyncStorage has no transactions, so one write
- * records the change and the next load carries it out, as often as it takes.
+ * commits the change and the next load carries it out, as often as it takes.
  */
-const journalEntrySchema = z.discriminatedUnion('kind', [
-  z.object({kind: z.literal('wipe'), containerIds: z.array(z.string())}),
-  z.object({
-    kind: z.literal('import'),
-    items: z.record(z.string(), z.string()),
-  }),
-]);
-export type JournalEntry = z.infer<typeof journalEntrySchema>;
+export type JournalEntry =
+  | {kind: 'wipe'; containerIds: string[]}
+  | {kind: 'import'; items: Record<string, string>};
 
-export function writeJournal(
+const storedEntrySchema = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('wipe'), containerIds: z.array(z.string())}),
+  z.object({kind: z.literal('import'), keys: z.array(z.string())}),
+]);
+
+/** Imported items are staged one per key, because Android cannot read a value over 2 MB. */
+function getStagingKey(key: string): string {
+  return `${key}.staged`;
+}
+
+export async function writeJournal(
   {storage}: Services,
   entry: JournalEntry,
 ): Promise<void> {
-  return storage.setItem(JOURNAL_KEY, serializeData(entry));
+  if (entry.kind === 'wipe') {
+    await storage.setItem(JOURNAL_KEY, serializeData(entry));
+    return;
+  }
+  for (const [key, value] of Object.entries(entry.items)) {
+    await storage.setItem(getStagingKey(key), value);
+  }
+  await storage.setItem(
+    JOURNAL_KEY,
+    serializeData({kind: 'import', keys: Object.keys(entry.items)}),
+  );
 }
 
 /** Call only while no store is open. */
@@ -32,16 +47,28 @@ export async function replayJournal(services: Services): Promise<void> {
     return;
   }
   // An entry that does not parse was never completely written, and is dropped.
-  const entry = journalEntrySchema.safeParse(deserializeData(text)).data;
+  const entry = storedEntrySchema.safeParse(deserializeData(text)).data;
   if (entry?.kind === 'wipe') {
     await wipeDevice(services, entry.containerIds);
   }
   if (entry?.kind === 'import') {
-    for (const [key, value] of Object.entries(entry.items)) {
-      await storage.setItem(key, value);
-    }
+    await moveStagedItems(services, entry.keys);
   }
   await storage.removeItem(JOURNAL_KEY);
+}
+
+async function moveStagedItems(
+  {storage}: Services,
+  keys: readonly string[],
+): Promise<void> {
+  for (const key of keys) {
+    // Null when an interrupted replay has already moved the item.
+    const value = await storage.getItem(getStagingKey(key));
+    if (value !== null) {
+      await storage.setItem(key, value);
+      await storage.removeItem(getStagingKey(key));
+    }
+  }
 }
 
 async function wipeDevice(

@@ -1,6 +1,8 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {AppConfig} from '../config/appConfig';
 import {bundledConfig} from '../config/bundledConfig';
+import type {ReceiptStatus} from '../entitlement/receiptStatus';
+import type {PermissionStatus} from '../services/reminders';
 import type {Services} from '../services/services';
 import {CollectionStore, type CollectionStoreOptions} from './CollectionStore';
 import {
@@ -21,8 +23,12 @@ export type CollectionStores = {
   [Name in CollectionName]: CollectionStore<CollectionValues[Name]>;
 };
 
+/** The persisted collections, and the state that lasts for one launch. */
 export interface Stores extends CollectionStores {
   config: StoreApi<AppConfig>;
+  receiptStatus: StoreApi<ReceiptStatus>;
+  /** Null until the first query resolves. */
+  reminderPermission: StoreApi<PermissionStatus | null>;
   storageStatus: StoreApi<StorageStatus>;
 }
 
@@ -53,14 +59,15 @@ export function createStores({storage, device}: Services): Stores {
   return {
     ...collectionStores,
     config: createStore(() => bundledConfig),
+    receiptStatus: createStore<ReceiptStatus>(() => 'unknown'),
+    reminderPermission: createStore<PermissionStatus | null>(() => null),
     storageStatus,
   };
 }
 
-export function retryFailedWrites(stores: Stores): void {
-  for (const name of stores.storageStatus.getState().unsavedNames) {
-    stores[name].saveValue();
-  }
+export async function retryFailedWrites(stores: Stores): Promise<void> {
+  const {unsavedNames} = stores.storageStatus.getState();
+  await Promise.all(unsavedNames.map(name => stores[name].saveValue()));
 }
 
 export async function closeStores(stores: Stores): Promise<void> {
