@@ -12,6 +12,7 @@ export const common = {
   undo: 'Undo',
   openSettings: 'Open settings',
   pro: 'Pro',
+  dailyLimit: 'Daily limit',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
   labelledValue: '{{label}}: {{value}}',
