@@ -1,1 +1,41 @@
-export const home = {};
+export const home = {
+  title: 'What do you need?',
+  summary: {
+    minutesToday: 'min today',
+    minutesLeft: '{{minutes}} min left',
+    platformCount_one: 'on {{count}} platform',
+    platformCount_other: 'across {{count}} platforms',
+    blockedCount_one: '{{count}} feed blocked today',
+    blockedCount_other: '{{count}} feeds blocked today',
+    nothingBlocked: 'Feeds are blocked',
+  },
+  yourPlatforms: 'Your platforms',
+  edit: 'Edit',
+  editPlatforms: 'Edit platforms',
+  underOneMinute: '<1',
+  ofLimit: 'of {{minutes}} min',
+  cardLabel: '{{platform}}, {{used}} of {{limit}} min used, {{status}}',
+  status: {
+    ready: 'Ready',
+    limitReached: 'Limit reached',
+    routineActive: 'Routine active',
+  },
+  addPlatform: 'Add a platform',
+  empty: {
+    title: 'No platforms yet',
+    message: 'Add the ones you use, and open them without the feed.',
+  },
+  checkInOffer: {
+    title: 'Done for now?',
+    message: 'Pick a time to look again, and Errand will remind you.',
+    action: 'Plan a check-in',
+  },
+  platforms: {
+    title: 'Platforms',
+    onHome: 'On Home',
+    add: 'Add a platform',
+    note: 'Removing a platform keeps its limit, time and profiles.',
+    moveUp: 'Move {{platform}} up',
+    remove: 'Remove {{platform}}',
+  },
+};
