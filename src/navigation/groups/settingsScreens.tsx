@@ -1,1 +1,6 @@
-export const settingsScreens = <></>;
+import {LanguageScreen} from '../../screens/Language/LanguageScreen';
+import {Stack} from '../Stack';
+
+export const settingsScreens = (
+  <Stack.Screen name="Language" component={LanguageScreen} />
+);
