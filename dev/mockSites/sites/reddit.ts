@@ -19,7 +19,6 @@ import {
   renderSearchPage,
 } from '../engine/pages';
 import {
-  renderAppBanner,
   renderPost,
   renderRecommendedTiles,
   renderShelf,
@@ -43,6 +42,14 @@ const RELATED_POSTS = renderShelf(
   'pdp-right-rail',
   'Related posts',
   renderRecommendedTiles('/comments/:id'),
+);
+
+/** The real wall locks scrolling, so hiding it would leave no way to dismiss it. */
+const APP_WALL = markVisible(
+  createNode(
+    '.configured-xpromo.mock-banner',
+    'This post is better in the app',
+  ),
 );
 
 function renderRankedFeedPage(page: MockPage): MockNode[] {
@@ -82,7 +89,9 @@ export const REDDIT: MockSite = {
     markVisible(renderTab('Chat', '/chat')),
     markVisible(renderTab('Inbox', '/notifications')),
   ],
-  appBanner: renderAppBanner('#xpromo-small-header', 'reddit://reddit'),
+  appBanner: markHidden(
+    createLink('a.mock-banner', 'https://reddit.app.link/', 'Open app'),
+  ),
   privateRoutes: {
     '/?feed=following': renderFollowedFeedPage,
     '/chat': renderInboxPage,
@@ -98,7 +107,7 @@ export const REDDIT: MockSite = {
     '/r/popular': renderRankedFeedPage,
     '/r/all': renderRankedFeedPage,
     '/search?q=:query': page => [SIDEBAR, ...renderSearchPage(page)],
-    '/comments/:id': extendPage(renderPostPage, RELATED_POSTS),
+    '/comments/:id': extendPage(renderPostPage, RELATED_POSTS, APP_WALL),
     '/r/:handle': renderCommunityPage,
     '/user/:handle': renderCommunityPage,
   },
