@@ -2,7 +2,6 @@
 
 import asyncio
 import os
-import secrets
 import signal
 import sys
 from contextlib import suppress
@@ -20,10 +19,11 @@ from app.mail.queue import CeleryMailQueue, MailQueue
 from app.operators.manager import OperatorManager
 from app.server import run_server
 from app.settings import DatabaseSettings, Settings, load_settings
-from dev.database import DEFAULT_DATABASE_URL, build_broker_url, prepare_database
+from dev.database import DEFAULT_DATABASE_URL, prepare_database
+from dev.environment import build_local_environment
 from dev.fake_store import FakeStore
 from dev.mail_sink import print_message, run_mail_sink
-from dev.processes import WORKER_ARGUMENTS, find_free_port, run_module
+from dev.processes import WORKER_ARGUMENTS, run_module
 
 OPERATOR = BaseUserCreate(email="operator@example.com", password="errand-development")
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -33,14 +33,9 @@ def set_default_environment() -> None:
     """Set defaults through the environment, which the worker process inherits."""
     os.environ.setdefault("DATABASE_URL", DEFAULT_DATABASE_URL)
     defaults = {
-        "BROKER_URL": build_broker_url(load_settings(DatabaseSettings).database_url),
-        "SECRET_KEY": secrets.token_urlsafe(32),
+        **build_local_environment(load_settings(DatabaseSettings).database_url),
         "LOGIN_RATE_LIMIT": "1000/minute",
         "RECEIPT_RATE_LIMIT": "1000/minute",
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_PORT": str(find_free_port()),
-        "SMTP_ENCRYPTION": "none",
-        "SMTP_SENDER": "errand@example.com",
     }
     for name, value in defaults.items():
         os.environ.setdefault(name, value)

@@ -1,16 +1,17 @@
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
 from alembic import command
 from alembic.config import Config
 from pydantic import PostgresDsn
-from sqlalchemy import Connection, text
+from sqlalchemy import Connection, make_url, text
 
 from app.database import build_engine_url, connect_or_exit
 from dev.processes import SERVER_DIRECTORY
 
 DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/errand_dev"
-
-
-def build_broker_url(database_url: PostgresDsn) -> str:
-    return "sqla+" + build_engine_url(database_url).render_as_string(hide_password=False)
 
 
 def connect_to_maintenance_database(database_url: PostgresDsn) -> Connection:
@@ -38,3 +39,17 @@ def build_alembic_config(database_url: PostgresDsn) -> Config:
 def prepare_database(database_url: PostgresDsn) -> None:
     create_database_if_absent(database_url)
     command.upgrade(build_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[PostgresDsn]:
+    """Create, migrate and finally drop a database on the server that DATABASE_URL names."""
+    name = f"errand_temporary_{uuid4().hex}"
+    url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)).set(database=name)
+    database_url = PostgresDsn(url.render_as_string(hide_password=False))
+    try:
+        prepare_database(database_url)
+        yield database_url
+    finally:
+        with connect_to_maintenance_database(database_url) as connection:
+            connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))

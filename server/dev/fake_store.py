@@ -12,11 +12,7 @@ TEST_TOKEN_PATTERN = re.compile(
 class FakeStore:
     """Accepts `test:<purchase_id>:<expires_at_ms>`, optionally with `:revoked` or `:outage`."""
 
-    def __init__(self) -> None:
-        self.request_count = 0
-
     async def fetch_subscription(self, token: str) -> StoreSubscription:
-        self.request_count += 1
         match = TEST_TOKEN_PATTERN.fullmatch(token)
         if match is None:
             raise InvalidReceiptError("token does not match TEST_TOKEN_PATTERN")

@@ -3,7 +3,7 @@ from collections.abc import Mapping
 
 from pydantic import ValidationError
 
-from app.config.schemas import PlatformFile, PlatformId, build_config
+from app.config.schemas import PlatformFile, PlatformId, Purpose, build_config
 from app.errors import ApiError, build_issues
 
 MAX_FILE_BYTES = 1_000_000
@@ -35,7 +35,9 @@ def parse_platform_file(content: bytes, name: str) -> PlatformFile:
 
 def format_platform_file(platform_file: PlatformFile) -> str:
     """Return the canonical text, which is the same for files that differ only in formatting."""
-    return platform_file.model_dump_json(exclude_defaults=True, indent=2) + "\n"
+    capabilities = {purpose: platform_file.capabilities[purpose] for purpose in Purpose}
+    ordered_file = platform_file.model_copy(update={"capabilities": capabilities})
+    return ordered_file.model_dump_json(exclude_defaults=True, indent=2) + "\n"
 
 
 def format_platform_files(platform_files: PlatformFiles) -> dict[PlatformId, str]:

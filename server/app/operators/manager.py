@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import Request
 from fastapi_users import BaseUserManager, InvalidPasswordException, UUIDIDMixin
-from fastapi_users.exceptions import UserNotExists
+from fastapi_users.exceptions import InvalidResetPasswordToken, UserNotExists
 from fastapi_users.schemas import BaseUserCreate
 from fastapi_users_db_sqlalchemy import SQLAlchemyUserDatabase
 from passlib.context import CryptContext
@@ -57,8 +57,18 @@ class OperatorManager(UUIDIDMixin, BaseUserManager[Operator, UUID]):
             raise InvalidPasswordException(
                 f"password must have {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters"
             )
+        if not password.isprintable():
+            raise InvalidPasswordException("password must contain only printable characters")
         if user.email.lower() in password.lower():
             raise InvalidPasswordException("password must not contain the email address")
+
+    async def reset_password(
+        self, token: str, password: str, request: Request | None = None
+    ) -> Operator:
+        # PyJWT raises UnicodeEncodeError, not its own error, for a lone surrogate.
+        if not token.isascii():
+            raise InvalidResetPasswordToken
+        return await super().reset_password(token.strip(), password, request)
 
     async def on_after_forgot_password(
         self, user: Operator, token: str, request: Request | None = None

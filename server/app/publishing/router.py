@@ -41,11 +41,11 @@ UploadedFileDep = Annotated[PlatformFile, Depends(parse_upload)]
 Version = Annotated[int, Field(ge=1, lt=2**53)]
 
 
-@router.get("/platforms/{platform_id}", response_model=PlatformFile, responses=describe_errors(404))
+@router.get("/platforms/{platform_id}", responses=describe_errors(404))
 async def download_platform_file(
     platform_id: PlatformId, session: SessionDep, version: Version | None = None
 ) -> Response:
-    """Returns a platform's file as of `version`, by default the latest."""
+    """Returns a platform's file as of `version`, by default the latest, for editing."""
     if version is None:
         publication = await get_latest_publication(session)
     else:
