@@ -22,11 +22,13 @@ export function tightenRoutine(current: Routine, requested: Routine): Routine {
   if (coversSchedule(requested, current)) {
     return tightened;
   }
-  return {
-    ...tightened,
-    ...mergeTimes(current, requested),
-    weekdays: getUnion(requested.weekdays, current.weekdays),
-  };
+  const times = mergeTimes(current, requested);
+  if (!times) {
+    const {startTime, endTime, weekdays} = current;
+    return {...tightened, startTime, endTime, weekdays};
+  }
+  const weekdays = getUnion(requested.weekdays, current.weekdays);
+  return {...tightened, ...times, weekdays};
 }
 
 function getUnion<T>(first: readonly T[], second: readonly T[]): T[] {
@@ -42,11 +44,11 @@ function coversSchedule(outer: Routine, inner: Routine): boolean {
   );
 }
 
-/** Keeps the times of `current` when no single window equals the two together. */
+/** Returns null when no single window equals the two together. */
 function mergeTimes(
   current: RoutineTimes,
   requested: RoutineTimes,
-): RoutineTimes {
+): RoutineTimes | null {
   const currentWindow = getDailyWindow(current);
   const requestedWindow = getDailyWindow(requested);
   const start = Math.min(currentWindow.start, requestedWindow.start);
@@ -55,7 +57,7 @@ function mergeTimes(
     requestedWindow.start > currentWindow.end ||
     currentWindow.start > requestedWindow.end;
   if (hasGap || end - start >= MINUTES_PER_DAY) {
-    return {startTime: current.startTime, endTime: current.endTime};
+    return null;
   }
   return {
     startTime: (start === currentWindow.start ? current : requested).startTime,
