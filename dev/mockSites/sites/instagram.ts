@@ -38,7 +38,7 @@ const REEL = {...RECOMMENDED_POSTS[0], title: 'Reel: wait for the ending'};
 const SUGGESTED_ACCOUNTS = renderShelf(
   '',
   'Suggested for you',
-  createLink('a.mock-link', '/explore/people/', 'See all'),
+  createNode('', createLink('a.mock-link', '/explore/people/', 'See all')),
 );
 
 const PHOTO_WITH_MUSIC = markVisible(
@@ -148,7 +148,6 @@ export const INSTAGRAM: MockSite = {
     '/direct/t/:id': renderChatWithReelPage,
     '/notifications': extendPage(renderNotificationsPage, SUGGESTED_ACCOUNTS),
     '/accounts/activity': renderNotificationsPage,
-    '/accounts/edit': renderProfilePage,
   },
   publicRoutes: {
     '/': renderFeedPage,

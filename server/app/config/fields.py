@@ -4,6 +4,7 @@ src/lib/config/fieldSchemas.ts declares the same formats for the app.
 """
 
 import re
+import unicodedata
 from typing import Annotated
 
 from pydantic import AfterValidator, StringConstraints
@@ -43,7 +44,17 @@ def _validate_selector(selector: str) -> str:
     return selector
 
 
-DisplayText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
+def _normalize_display_text(text: str) -> str:
+    if any(unicodedata.category(character) == "Cc" for character in text):
+        raise ValueError(f"{text!r} contains a control character")
+    return unicodedata.normalize("NFC", text)
+
+
+DisplayText = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=200),
+    AfterValidator(_normalize_display_text),
+]
 Domain = Annotated[_Text, _require_format(_DOMAIN, "a lowercase domain such as example.com")]
 PageUrl = Annotated[
     _Text,

@@ -64,6 +64,7 @@ def test_config_requires_every_platform():
     ("field_path", "value", "message"),
     [
         ("script", "alert(1)", "Extra inputs"),
+        ("name", "You\x00Tube", "control character"),
         ("routes.feeds", ["/hype"], "Extra inputs"),
         ("routes.feed", [], "at least 1 item"),
         ("routes.allowed", ["/Shorts/**"], "more than once"),

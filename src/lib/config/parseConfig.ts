@@ -1,6 +1,5 @@
 import {PLATFORM_IDS, PURPOSES} from '../../types/identifiers';
 import {isHostInDomains} from '../blocking/normalizedUrl';
-import {parseUrl} from '../blocking/parseUrl';
 import {getPlatformConfig, getStartUrlTemplates} from './appConfig';
 import type {AppConfig, PlatformConfig} from './appConfig';
 import {bundledConfig} from './bundledConfig';
@@ -97,8 +96,9 @@ function hasCatchAllException({routes, creatorUrl}: PlatformConfig): boolean {
   });
 }
 
+/** `url` has passed the schema, which allows no credentials, port or escape in the host. */
 function getHost(url: string): string {
-  return parseUrl(url)?.host ?? '';
+  return url.split('/')[2] ?? '';
 }
 
 function hasDuplicates(values: string[]): boolean {
