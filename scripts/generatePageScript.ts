@@ -23,10 +23,8 @@ const INTERNAL_PROPERTY_NAMES = [
   'queryValue',
   'reattach',
   'refresh',
-  'setScope',
   'setSelectors',
   'stopAutoplay',
-  'updateLocks',
   'video',
   'videoUrl',
 ];

@@ -62,6 +62,11 @@ export interface IgnoreDecision {
 /** The decisions that the page script also makes and reports. */
 export type DenyDecision = BlockDecision | SignInExitDecision;
 
+export type PageReport = DenyDecision & {
+  /** `link`: a cancelled click. `redirect`: the document had received no user input. */
+  trigger?: 'link' | 'redirect';
+};
+
 export type NavigationDecision =
   | AllowDecision
   | RewriteDecision

@@ -36,6 +36,12 @@ test.each([
   expect(parsePageMessage(data, ORIGIN, policy)).toBeNull();
 });
 
+test('keeps the trigger of a message', () => {
+  const data = '{"source":"errand","action":"signInExit","trigger":"link"}';
+
+  expect(parsePageMessage(data, ORIGIN, policy).trigger).toBe('link');
+});
+
 test('a block that follows a sign-in page ends sign-in', () => {
   const state = {routeKind: 'signIn', videoId: ''};
 

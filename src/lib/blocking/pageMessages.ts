@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {BLOCK_REASONS} from './decisions';
-import type {DenyDecision, NavigationState} from './decisions';
+import type {NavigationState, PageReport} from './decisions';
 import {isSignInKind} from './evaluateRoute';
 import type {NavigationPolicy} from './navigationPolicy';
 import {PAGE_MESSAGE_SOURCE} from './pageRules';
@@ -11,10 +11,17 @@ const MAX_MESSAGE_LENGTH = 200;
 
 const envelopeSchema = z.object({source: z.literal(PAGE_MESSAGE_SOURCE)});
 
-const decisionSchema = z.discriminatedUnion('action', [
-  z.object({action: z.literal('block'), reason: z.enum(BLOCK_REASONS)}),
-  z.object({action: z.literal('signInExit')}),
-]) satisfies z.ZodType<DenyDecision>;
+const triggerSchema = z.object({
+  trigger: z.enum(['link', 'redirect']).optional(),
+});
+
+const reportSchema = z.discriminatedUnion('action', [
+  triggerSchema.extend({
+    action: z.literal('block'),
+    reason: z.enum(BLOCK_REASONS),
+  }),
+  triggerSchema.extend({action: z.literal('signInExit')}),
+]) satisfies z.ZodType<PageReport>;
 
 /**
  * Any script in any frame can post a message. Returns null unless `data` is a
@@ -25,26 +32,26 @@ export function parsePageMessage(
   sourceUrl: string,
   {platform, initialState}: NavigationPolicy,
   state: NavigationState = initialState,
-): DenyDecision | null {
+): PageReport | null {
   const sourceKind = findRouteKind(sourceUrl, platform);
   if (sourceKind === null || isHandoffKind(sourceKind)) {
     return null;
   }
-  const decision = parseDecision(data);
+  const report = parseReport(data);
   // The page cannot tell that the previous origin was a sign-in page.
-  return decision && isSignInKind(state.routeKind)
-    ? {action: 'signInExit'}
-    : decision;
+  return report && isSignInKind(state.routeKind)
+    ? {action: 'signInExit', trigger: report.trigger}
+    : report;
 }
 
-function parseDecision(data: string): DenyDecision | null {
+function parseReport(data: string): PageReport | null {
   if (data.length > MAX_MESSAGE_LENGTH) {
     return null;
   }
   try {
     const message: unknown = JSON.parse(data);
     envelopeSchema.parse(message);
-    return decisionSchema.parse(message);
+    return reportSchema.parse(message);
   } catch {
     return null;
   }

@@ -13,7 +13,7 @@ export interface HidingSheet {
 export function installHidingSheet(): HidingSheet {
   const sheet = new CSSStyleSheet();
   let appliedSelectors = '';
-  let isParsing = true;
+  let needsRootScan = true;
 
   function adoptSheet(root: DocumentOrShadowRoot): void {
     const sheets = root.adoptedStyleSheets;
@@ -55,9 +55,13 @@ export function installHidingSheet(): HidingSheet {
     reattach() {
       adoptSheet(document);
       // Declarative shadow roots come from the parser, not from attachShadow.
-      if (isParsing) {
-        findOpenShadowRoots(document).forEach(adoptSheet);
-        isParsing = document.readyState === 'loading';
+      // They are searched for once per frame at most, until parsing ends.
+      if (needsRootScan) {
+        needsRootScan = false;
+        requestAnimationFrame(() => {
+          findOpenShadowRoots(document).forEach(adoptSheet);
+          needsRootScan = document.readyState === 'loading';
+        });
       }
     },
   };

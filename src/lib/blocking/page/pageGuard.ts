@@ -1,4 +1,4 @@
-import type {AllowDecision, DenyDecision} from '../decisions';
+import type {AllowDecision, DenyDecision, PageReport} from '../decisions';
 import {evaluateRoute, isSignInKind} from '../evaluateRoute';
 import {PAGE_MESSAGE_SOURCE} from '../pageRules';
 import type {PageRules} from '../pageRules';
@@ -20,7 +20,7 @@ interface WebViewWindow {
 export interface PageGuard {
   /** Applies the rules of the current URL. */
   checkLocation(): void;
-  /** Reapplies whatever a change to the document can have undone. */
+  /** Reapplies whatever a change to the document can have undone, in constant time. */
   refresh(): void;
   denyLink(url: string): boolean;
   /** Also hides the document: the site may have rendered `url` already. */
@@ -31,7 +31,7 @@ export interface PageGuard {
 export function createPageGuard(rules: PageRules): PageGuard {
   const routeTable = compileRouteTable(rules.domains, rules.routeLists);
   const sheet = installHidingSheet();
-  const pagerGuard = createPagerGuard(rules.pager.selectors, () =>
+  const setPagerScope = createPagerGuard(rules.pager.selectors, () =>
     hideDocument({action: 'block', reason: 'shortVideo'}),
   );
   let state = rules.initialState;
@@ -64,7 +64,10 @@ export function createPageGuard(rules: PageRules): PageGuard {
       isHidden = true;
       sheet.setSelectors([':root']);
       pauseMedia();
-      postDecision(decision);
+      postDecision(
+        decision,
+        navigator.userActivation.hasBeenActive ? undefined : 'redirect',
+      );
     }
   }
 
@@ -72,7 +75,7 @@ export function createPageGuard(rules: PageRules): PageGuard {
     isHidden = false;
     const appliesRules = decision && !isSignInKind(decision.routeKind);
     sheet.setSelectors(appliesRules ? getCurrentSelectors(rules) : []);
-    pagerGuard.setScope(appliesRules ? getPagerScope(decision, rules) : 'none');
+    setPagerScope(appliesRules ? getPagerScope(decision, rules) : 'none');
   }
 
   function checkLocation(): void {
@@ -102,17 +105,19 @@ export function createPageGuard(rules: PageRules): PageGuard {
         checkLocation();
       }
       sheet.reattach();
-      pagerGuard.updateLocks();
     },
-    denyLink: url => denyUrl(url, postDecision),
+    denyLink: url => denyUrl(url, decision => postDecision(decision, 'link')),
     denyLoad: url => denyUrl(url, hideDocument),
     stopAutoplay: installAutoplayGuard(rules.noAutoplayRoutes),
   };
 }
 
-function postDecision(decision: DenyDecision): void {
+function postDecision(
+  decision: DenyDecision,
+  trigger: PageReport['trigger'],
+): void {
   (window as WebViewWindow).ReactNativeWebView?.postMessage(
-    JSON.stringify({source: PAGE_MESSAGE_SOURCE, ...decision}),
+    JSON.stringify({source: PAGE_MESSAGE_SOURCE, ...decision, trigger}),
   );
 }
 

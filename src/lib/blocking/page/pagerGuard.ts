@@ -1,17 +1,16 @@
 import {cancelEvent} from './events';
-import {handlesOwnInput, INPUT_EVENT_TYPES, isPagingInput} from './pagingInput';
+import {
+  GESTURE_EVENT_TYPES,
+  isPagingKey,
+  isScrollableList,
+  isVerticalGesture,
+} from './pagingInput';
 
 /**
  * `elements` locks the pagers found in the page. `document` also treats the
  * whole page as one, so a single-video route holds when its selectors are stale.
  */
 export type PagerScope = 'none' | 'elements' | 'document';
-
-export interface PagerGuard {
-  setScope(scope: PagerScope): void;
-  /** Locks the pagers that opened and releases those that closed. */
-  updateLocks(): void;
-}
 
 const LISTENER_OPTIONS = {capture: true, passive: false};
 
@@ -22,11 +21,11 @@ interface PagerLock {
   videoUrl?: string;
 }
 
-/** Keeps each vertical video pager on its first item. */
+/** Keeps each vertical video pager on the chosen item. Returns the setter of its scope. */
 export function createPagerGuard(
   selectors: string[],
   onSecondVideo: () => void,
-): PagerGuard {
+): (scope: PagerScope) => void {
   // Unlike a plain list, :is() accepts no selectors and skips unsupported ones.
   const pagerSelector = `:is(${selectors})`;
   const locks = new Map<Element, PagerLock>();
@@ -41,10 +40,8 @@ export function createPagerGuard(
     );
   }
 
+  /** Locks the pagers that opened and releases those that closed. */
   function updateLocks(): void {
-    if (scope === 'none') {
-      return;
-    }
     document.querySelectorAll(`video,${pagerSelector}`).forEach(element => {
       const pager = findAncestor(element, isPager);
       if (pager && !locks.has(pager)) {
@@ -58,39 +55,47 @@ export function createPagerGuard(
     }
   }
 
-  function handleInput(event: Event): void {
-    if (!isPagingInput(event)) {
-      return;
-    }
-    const receiver = findAncestor(
-      event.target,
-      element => isPager(element) || handlesOwnInput(element),
-    );
-    // Sites listen for keys on the document, wherever the focus is.
-    if (
-      receiver ? isPager(receiver) : event.type === 'keydown' && locks.size > 0
-    ) {
+  function handleGesture(event: Event): void {
+    const receiver =
+      isVerticalGesture(event) &&
+      findAncestor(
+        event.target,
+        element => isPager(element) || isScrollableList(element),
+      );
+    if (receiver && isPager(receiver)) {
       cancelEvent(event);
     }
   }
 
-  function handleScroll(event: Event): void {
-    const pager = event.target as Element;
-    const lock = locks.get(pager);
-    if (lock) {
-      event.stopImmediatePropagation();
-      pager.scrollTo({top: lock.scrollTop, behavior: 'instant'});
+  /** Sites listen for keys on the document, wherever the focus is. */
+  function handleKey(event: Event): void {
+    if (isPagingKey(event as KeyboardEvent)) {
+      updateLocks();
+      if (locks.size > 0) {
+        cancelEvent(event);
+      }
     }
   }
 
+  function handleScroll(event: Event): void {
+    const pager = findAncestor(event.target, isPager);
+    if (pager && pager === event.target) {
+      cancelEvent(event);
+      pager.scrollTo({
+        top: locks.get(pager)?.scrollTop ?? 0,
+        behavior: 'instant',
+      });
+    }
+  }
+
+  /** Sites advance to the next video on this event. */
   function handleEnded(event: Event): void {
     if (findAncestor(event.target, isPager)) {
-      event.stopImmediatePropagation();
+      cancelEvent(event);
     }
   }
 
   function handlePlay({target: video}: Event): void {
-    updateLocks();
     const pager = findAncestor(video, isPager);
     const lock = pager && locks.get(pager);
     // Sites call play() and then pause() on queued videos to preload them.
@@ -108,31 +113,28 @@ export function createPagerGuard(
   }
 
   const listeners: [string[], (event: Event) => void][] = [
-    [INPUT_EVENT_TYPES, handleInput],
+    [['loadstart', 'play', 'click'], updateLocks],
+    [GESTURE_EVENT_TYPES, handleGesture],
+    [['keydown'], handleKey],
     [['scroll'], handleScroll],
     [['ended'], handleEnded],
     [['play', 'playing'], handlePlay],
-    // A pager that the site hides and reuses closes without a mutation.
-    [['click'], updateLocks],
   ];
 
-  return {
-    updateLocks,
-    setScope(nextScope) {
-      if (nextScope === scope) {
-        return;
+  return nextScope => {
+    if (nextScope === scope) {
+      return;
+    }
+    scope = nextScope;
+    locks.clear();
+    // Non-passive listeners delay scrolling, so other routes have none.
+    const method =
+      scope === 'none' ? 'removeEventListener' : 'addEventListener';
+    for (const [types, listener] of listeners) {
+      for (const type of types) {
+        window[method](type, listener, LISTENER_OPTIONS);
       }
-      scope = nextScope;
-      locks.clear();
-      // Non-passive listeners delay scrolling, so other routes have none.
-      const method =
-        scope === 'none' ? 'removeEventListener' : 'addEventListener';
-      for (const [types, listener] of listeners) {
-        for (const type of types) {
-          window[method](type, listener, LISTENER_OPTIONS);
-        }
-      }
-    },
+    }
   };
 }
 

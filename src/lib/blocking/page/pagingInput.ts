@@ -1,8 +1,7 @@
 const PAGING_KEY = /^((Arrow|Page)(Up|Down)|Home|End|[ jk])$/;
 const MIN_SWIPE_DISTANCE_PX = 8;
 
-export const INPUT_EVENT_TYPES = [
-  'keydown',
+export const GESTURE_EVENT_TYPES = [
   'wheel',
   'touchstart',
   'touchmove',
@@ -12,34 +11,34 @@ export const INPUT_EVENT_TYPES = [
   'pointerup',
 ];
 
-let gestureStart = {clientX: 0, clientY: 0};
+let startX = 0;
+let startY = 0;
 
-/** Returns whether `event` is a key, a wheel turn or part of a swipe that moves vertically. */
-export function isPagingInput(event: Event): boolean {
-  if (event instanceof KeyboardEvent) {
-    return PAGING_KEY.test(event.key);
-  }
-  if (event.type === 'wheel') {
-    return true;
-  }
+export function isPagingKey({key, target}: KeyboardEvent): boolean {
+  const isTyping = target instanceof Element && target.matches(':read-write');
+  return PAGING_KEY.test(key) && !isTyping;
+}
+
+/** Must receive every event in `GESTURE_EVENT_TYPES`, to know where a swipe started. */
+export function isVerticalGesture(event: Event): boolean {
   const {clientX, clientY} =
-    (event as Partial<TouchEvent>).changedTouches?.[0] ??
-    (event as PointerEvent);
+    (event as Partial<TouchEvent>).changedTouches?.[0] ?? (event as MouseEvent);
   if (/start|down/.test(event.type)) {
-    gestureStart = {clientX, clientY};
+    startX = clientX;
+    startY = clientY;
   }
   return (
-    Math.abs(clientY - gestureStart.clientY) >
-    Math.max(MIN_SWIPE_DISTANCE_PX, Math.abs(clientX - gestureStart.clientX))
+    event.type === 'wheel' ||
+    Math.abs(clientY - startY) >
+      Math.max(MIN_SWIPE_DISTANCE_PX, Math.abs(clientX - startX))
   );
 }
 
-/** A text field, or a scrolling list without a video, such as the comments. */
-export function handlesOwnInput(element: Element): boolean {
+/** A list without a video, such as the comments, scrolls even inside a pager. */
+export function isScrollableList(element: Element): boolean {
   return (
-    element.matches(':read-write') ||
-    (/auto|scroll/.test(getComputedStyle(element).overflowY) &&
-      element.scrollHeight > element.clientHeight &&
-      !element.querySelector('video'))
+    /auto|scroll/.test(getComputedStyle(element).overflowY) &&
+    element.scrollHeight > element.clientHeight &&
+    !element.querySelector('video')
   );
 }
