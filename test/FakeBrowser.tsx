@@ -51,6 +51,7 @@ export class FakeBrowser {
   /** Android does not pass the first load to `onRequest`. */
   loadStartUrl(): void {
     const {startUrl} = this.props;
+    this.startUrls.push(startUrl);
     this.history = [];
     if (Platform.OS === 'android' || this.requestUrl(startUrl)) {
       this.loadUrl(startUrl);

@@ -12,7 +12,7 @@ export const profileSchema = z.object({
   platformId: platformIdSchema,
   label: createTextSchema(MAX_LABEL_LENGTH),
   containerId: idSchema,
-  /** False until sign-in completes, and after Sign out. */
+  /** False after Sign out. */
   signedIn: z.boolean(),
   /** The user's own handle, for start URLs that contain it. */
   handle: z.string().nullable(),

@@ -40,6 +40,7 @@ export const sessionCheckpointSchema = z.object({
   ),
 });
 export type SessionCheckpoint = z.infer<typeof sessionCheckpointSchema>;
+export type SessionDay = SessionCheckpoint['days'][number];
 
 /** What the Purpose Picker passes to a session. Never stored. */
 export interface SessionRequest {
