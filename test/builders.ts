@@ -117,3 +117,8 @@ export const buildEntitlement = defineBuilder<Entitlement>({
   expiresAt: '2027-02-11T10:00:00.000Z',
   lastVerifiedAt: NOW.toISOString(),
 });
+
+export const ONBOARDED_DATA = {
+  settings: buildSettings(),
+  platforms: [buildPlatform(), buildPlatform({id: 'instagram', order: 1})],
+};

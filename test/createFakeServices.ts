@@ -21,7 +21,7 @@ import {
   getStorageKey,
   serializeCollections,
 } from '../src/lib/store/storageFormat';
-import {buildPlatform, buildSettings} from './builders';
+import {ONBOARDED_DATA} from './builders';
 import {FakeBilling} from './FakeBilling';
 import {FakeBrowser} from './FakeBrowser';
 
@@ -41,14 +41,6 @@ export interface FakeServices extends Services {
   storage: FakeStorage;
   webContainers: FakeWebContainers;
 }
-
-const ONBOARDED_DATA = {
-  settings: buildSettings(),
-  platforms: [
-    buildPlatform({id: 'youtube'}),
-    buildPlatform({id: 'instagram', order: 1}),
-  ],
-};
 
 /**
  * Stores `data` on top of an onboarded user with YouTube and Instagram.

@@ -17,14 +17,9 @@ import {
   deserializeData,
   getStorageKey,
 } from '../../src/lib/store/storageFormat';
-import {buildPlatform, buildSettings, NOW} from '../../test/builders';
+import {ONBOARDED_DATA, NOW} from '../../test/builders';
 
 const LAUNCH_TIMEOUT_MS = 90_000;
-
-const ONBOARDED_DATA = {
-  settings: buildSettings(),
-  platforms: [buildPlatform(), buildPlatform({id: 'instagram', order: 1})],
-};
 
 interface OpenOptions extends Omit<PhoneSetup, 'nowMs'> {
   /** The clock runs on from here. Defaults to NOW. */
