@@ -1,7 +1,12 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {FontAwesomeIcon} from '@fortawesome/react-native-fontawesome';
 import type {ReactNode} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {Button as PaperButton} from 'react-native-paper';
 import {useTheme} from '../styles/theme';
 import {COMPACT_FONT_SCALE, RADIUS} from '../styles/tokens';
@@ -40,17 +45,20 @@ export function Button({
   const {colors} = useTheme();
   const {mode, background, text} = VARIANTS[variant];
   const renderIcon = ({color}: {color: string}): ReactNode =>
-    icon && <FontAwesomeIcon icon={icon} size={16} color={color} />;
+    loading ? (
+      <ActivityIndicator aria-hidden color={color} />
+    ) : (
+      icon && <FontAwesomeIcon icon={icon} size={16} color={color} />
+    );
   return (
     <PaperButton
       compact
       mode={mode}
       buttonColor={background && colors[background]}
       textColor={colors[text]}
-      icon={icon && renderIcon}
+      icon={loading || icon ? renderIcon : undefined}
       accessibilityLabel={label}
       disabled={disabled || loading}
-      loading={loading}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       onPress={() => onPress()}
       style={[styles.button, style]}

@@ -85,7 +85,7 @@ export function MinutesField({
       ) : (
         stepper
       )}
-      <View role="radiogroup" aria-label={label} style={styles.presets}>
+      <View role="radiogroup" style={styles.presets}>
         {presets
           .filter(preset => preset >= range.min && preset <= range.max)
           .map(preset => (

@@ -64,6 +64,8 @@ export const BRAND_PALETTE: Palette = {
   primaryContainer: '#FFFFFF14',
   success: '#5EEAD4',
   successContainer: '#5EEAD41A',
+  warningContainer: '#00000047',
+  errorContainer: '#00000047',
   accent: '#5EEAD4',
 };
 
