@@ -3,6 +3,8 @@ import type {Services} from '../services/services';
 import {deserializeData, getStorageKey, serializeData} from './storageFormat';
 
 const JOURNAL_KEY = getStorageKey('journal');
+/** Imported items are staged one per key, because Android cannot read a value over 2 MB. */
+const STAGING_SUFFIX = '.staged';
 
 /**
  * A change to several keys. AsyncStorage has no transactions, so one write
@@ -17,11 +19,6 @@ const storedEntrySchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('import'), keys: z.array(z.string())}),
 ]);
 
-/** Imported items are staged one per key, because Android cannot read a value over 2 MB. */
-function getStagingKey(key: string): string {
-  return `${key}.staged`;
-}
-
 export async function writeJournal(
   {storage}: Services,
   entry: JournalEntry,
@@ -31,7 +28,7 @@ export async function writeJournal(
     return;
   }
   for (const [key, value] of Object.entries(entry.items)) {
-    await storage.setItem(getStagingKey(key), value);
+    await storage.setItem(key + STAGING_SUFFIX, value);
   }
   await storage.setItem(
     JOURNAL_KEY,
@@ -43,44 +40,51 @@ export async function writeJournal(
 export async function replayJournal(services: Services): Promise<void> {
   const {storage} = services;
   const text = await storage.getItem(JOURNAL_KEY);
-  if (text === null) {
-    return;
+  if (text !== null) {
+    // An entry that does not parse was never completely written, and is dropped.
+    const entry = storedEntrySchema.safeParse(deserializeData(text)).data;
+    if (entry?.kind === 'wipe') {
+      await wipeDevice(services, entry.containerIds);
+    }
+    if (entry?.kind === 'import') {
+      await copyStagedItems(services, entry.keys);
+    }
+    await storage.removeItem(JOURNAL_KEY);
   }
-  // An entry that does not parse was never completely written, and is dropped.
-  const entry = storedEntrySchema.safeParse(deserializeData(text)).data;
-  if (entry?.kind === 'wipe') {
-    await wipeDevice(services, entry.containerIds);
-  }
-  if (entry?.kind === 'import') {
-    await moveStagedItems(services, entry.keys);
-  }
-  await storage.removeItem(JOURNAL_KEY);
+  // Includes the items of an import that was never committed.
+  await removeItems(services, key => key.endsWith(STAGING_SUFFIX));
 }
 
-async function moveStagedItems(
+async function copyStagedItems(
   {storage}: Services,
   keys: readonly string[],
 ): Promise<void> {
   for (const key of keys) {
-    // Null when an interrupted replay has already moved the item.
-    const value = await storage.getItem(getStagingKey(key));
+    const value = await storage.getItem(key + STAGING_SUFFIX);
     if (value !== null) {
       await storage.setItem(key, value);
-      await storage.removeItem(getStagingKey(key));
     }
   }
 }
 
 async function wipeDevice(
-  {appProtection, reminders, storage, webContainers}: Services,
+  services: Services,
   containerIds: readonly string[],
 ): Promise<void> {
+  const {appProtection, reminders, webContainers} = services;
   await appProtection?.setProtectedPackages([]);
   appProtection?.disableService();
   await reminders.cancelAll();
   await Promise.all(containerIds.map(id => webContainers.clearContainer(id)));
+  await removeItems(services, key => key !== JOURNAL_KEY);
+}
+
+async function removeItems(
+  {storage}: Services,
+  matchesKey: (key: string) => boolean,
+): Promise<void> {
   const keys = await storage.getAllKeys();
   await Promise.all(
-    keys.filter(key => key !== JOURNAL_KEY).map(key => storage.removeItem(key)),
+    keys.filter(matchesKey).map(key => storage.removeItem(key)),
   );
 }
