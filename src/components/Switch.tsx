@@ -20,7 +20,9 @@ export function Switch({
   const {colors} = useTheme();
   return (
     <PaperSwitch
-      aria-label={label}
+      accessible
+      accessibilityLabel={label}
+      accessibilityState={{checked: value}}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

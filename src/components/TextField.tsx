@@ -50,7 +50,7 @@ export function TextField({
       <View>
         <TextInput
           mode="outlined"
-          aria-label={label}
+          accessibilityLabel={label}
           error={Boolean(error)}
           keyboardAppearance={dark ? 'dark' : 'light'}
           placeholderTextColor={colors.onSurfaceVariant}
