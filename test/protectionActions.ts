@@ -2,7 +2,8 @@ import type {FakeAppProtection} from '../dev/fakes/FakeAppProtection';
 import type {CollectionValues} from '../src/lib/store/collections';
 import {buildProtectedApp, buildSettings} from './builders';
 import {createFakeServices, type FakeServices} from './createFakeServices';
-import {pressButton, pressControl, renderApp, runAction} from './renderApp';
+import {renderApp, runAction} from './renderApp';
+import {renderSettingsRow} from './renderSettingsRow';
 
 export const INSTAGRAM_PACKAGE = 'com.instagram.android';
 export const CHESS_PACKAGE = 'com.example.chess';
@@ -37,9 +38,7 @@ export function createProtectedServices(
 export async function renderAppProtection(
   services: AndroidServices,
 ): Promise<AndroidServices> {
-  await renderApp(services);
-  await pressControl('tab', 'Settings');
-  await pressButton(/^App Protection/);
+  await renderSettingsRow(/^App Protection/, services);
   return services;
 }
 

@@ -9,18 +9,14 @@ import {COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS} from '../styles/tokens';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-interface CalendarDayProps extends Pick<
-  CalendarProps,
-  'marking' | 'onPress' | 'state'
-> {
+interface CalendarDayProps extends Pick<CalendarProps, 'marking' | 'onPress'> {
   date?: DateData;
 }
 
-/** A day of MonthCalendar. Days before today have the state `disabled`, but stay selectable. */
+/** A day of MonthCalendar. Days before today are `inactive`, but stay selectable. */
 export function CalendarDay({
   date,
   marking = {},
-  state,
   onPress,
 }: CalendarDayProps): ReactNode {
   const {t} = useTranslation();
@@ -29,10 +25,9 @@ export function CalendarDay({
   if (!date) {
     return null;
   }
-  const {marked, selected = false, today} = marking;
+  const {inactive, marked, selected = false, today} = marking;
   const label = formatLongDate(parseISO(date.dateString));
-  const unselectedColor =
-    state === 'disabled' ? 'onSurfaceVariant' : 'onSurface';
+  const unselectedColor = inactive ? 'onSurfaceVariant' : 'onSurface';
   return (
     <Touchable
       role="radio"
@@ -47,7 +42,7 @@ export function CalendarDay({
           selected && {backgroundColor: colors.primary},
         ]}>
         <Text
-          variant={state === 'disabled' ? 'body' : 'label'}
+          variant={inactive ? 'body' : 'label'}
           color={selected ? 'onPrimary' : unselectedColor}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.number}>

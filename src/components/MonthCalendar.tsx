@@ -1,12 +1,14 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {addMonths} from 'date-fns/addMonths';
+import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
+import {endOfMonth} from 'date-fns/endOfMonth';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Calendar, type CalendarProps} from 'react-native-calendars';
+import {Calendar} from 'react-native-calendars';
 import {useFormatter} from '../hooks/useFormatter';
 import {getPlannedDayKeys} from '../lib/checkIns/agenda';
 import {useCollection} from '../lib/store/StoresContext';
@@ -44,11 +46,20 @@ export function MonthCalendar({
     [checkIns, month, today],
   );
 
-  const markedDates: CalendarProps['markedDates'] = Object.fromEntries(
-    plannedDays.map(day => [day, {marked: true}]),
+  const days = eachDayOfInterval({start: month, end: endOfMonth(month)});
+  const markedDates = Object.fromEntries(
+    days
+      .map(getDayKey)
+      .map(day => [
+        day,
+        {
+          inactive: day < today,
+          marked: plannedDays.includes(day),
+          selected: day === selectedDay,
+          today: day === today,
+        },
+      ]),
   );
-  markedDates[today] = {...markedDates[today], today: true};
-  markedDates[selectedDay] = {...markedDates[selectedDay], selected: true};
 
   return (
     <View>
@@ -78,8 +89,6 @@ export function MonthCalendar({
         key={getDayKey(month)}
         current={getDayKey(month)}
         firstDay={weekdays[0]}
-        minDate={today}
-        allowSelectionOutOfRange
         hideExtraDays
         markedDates={markedDates}
         customHeader={WeekdayNames}

@@ -1,8 +1,8 @@
 import {faCalendarDays} from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
+import {faCloudSun} from '@fortawesome/free-solid-svg-icons/faCloudSun';
 import {faMoon} from '@fortawesome/free-solid-svg-icons/faMoon';
 import {faMugSaucer} from '@fortawesome/free-solid-svg-icons/faMugSaucer';
-import {faSun} from '@fortawesome/free-solid-svg-icons/faSun';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -23,10 +23,10 @@ import {Text} from './Text';
 const PRESET_ICONS = {
   inAnHour: faClock,
   thisMorning: faMugSaucer,
-  thisAfternoon: faSun,
+  thisAfternoon: faCloudSun,
   thisEvening: faMoon,
   tomorrowMorning: faMugSaucer,
-  tomorrowAfternoon: faSun,
+  tomorrowAfternoon: faCloudSun,
   tomorrowEvening: faMoon,
 };
 
@@ -80,7 +80,7 @@ export function QuickCheckInSheet({
   return (
     <Sheet title={t('plan.quick.title')} onDismiss={onClose}>
       <Text color="onSurfaceVariant" numberOfLines={3}>
-        {note || t('plan.checkIns.emptyMessage')}
+        {note || t('plan.quick.message')}
       </Text>
       <ListGroup>
         {listCheckInPresets(now).map(({name, at}) => (

@@ -12,6 +12,7 @@ import {
   renderApp,
   runAction,
 } from '../../test/renderApp';
+import {renderSettingsRow} from '../../test/renderSettingsRow';
 import {setForeground} from '../../test/sessionActions';
 
 function createServices(overrides = {}) {
@@ -80,6 +81,15 @@ describe('reconciliation', () => {
     await returnAt(services, new Date(2027, 0, 11, 18, 35));
 
     expect(services.reminders.fireDueReminders()).toHaveLength(1);
+  });
+
+  test('schedules again when the language changes', async () => {
+    const {reminders} = await renderSettingsRow(/^Language/, createServices());
+    const schedule = jest.spyOn(reminders, 'schedule');
+
+    await pressControl('radio', /한국어/);
+
+    expect(schedule).toHaveBeenCalledTimes(1);
   });
 
   test('reports a failure to schedule', async () => {

@@ -8,7 +8,6 @@ import type {CheckIn} from '../../types/checkIn';
 import {getDayKey} from '../time/dayKey';
 import {
   compareByTime,
-  getCurrentOccurrence,
   getEndOfPreviousDay,
   listOccurrenceTimes,
   listPendingTimes,
@@ -89,7 +88,7 @@ export function findNextOccurrence(
     .filter(({done}) => !done)
     .map(checkIn => {
       const [at] = listPendingTimes(checkIn, start, 1);
-      return at ? {checkIn, at} : getCurrentOccurrence(checkIn, now);
+      return {checkIn, at: at ?? new Date(checkIn.at)};
     })
     .sort(compareByTime);
   return occurrences.find(({at}) => at > start) ?? occurrences.at(-1) ?? null;

@@ -10,7 +10,7 @@ export function deleteDraft(stores: Stores, draftId: string): () => void {
     .filter(checkIn => checkIn.draftId === draftId)
     .map(({id}) => id);
 
-  function setLinks(value: string | null): void {
+  function setLinkedDraftId(value: string | null): void {
     stores.checkIns.updateValue(checkIns =>
       checkIns.map(checkIn =>
         linkedIds.includes(checkIn.id) ? {...checkIn, draftId: value} : checkIn,
@@ -18,12 +18,12 @@ export function deleteDraft(stores: Stores, draftId: string): () => void {
     );
   }
 
-  setLinks(null);
+  setLinkedDraftId(null);
   stores.drafts.updateValue(drafts => drafts.filter(({id}) => id !== draftId));
   return () => {
     stores.drafts.updateValue(drafts =>
       deleted.reduce<Draft[]>(upsertById, drafts),
     );
-    setLinks(draftId);
+    setLinkedDraftId(draftId);
   };
 }

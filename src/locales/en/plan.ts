@@ -9,6 +9,7 @@ export const plan = {
   },
   quick: {
     title: 'When do you want to look?',
+    message: 'Errand will remind you.',
     otherTime: 'Pick another time',
     presets: {
       inAnHour: 'In an hour',
@@ -27,7 +28,7 @@ export const plan = {
   },
   checkIns: {
     emptyTitle: 'It can wait until later',
-    emptyMessage: 'Pick a time to look, and Errand will remind you.',
+    emptyMessage: 'Pick a time to look,\nand Errand will remind you.',
     emptyAction: 'Plan your next check-in',
     emptyDay: 'Nothing planned for this day.',
     overdue: 'Overdue · {{day}}',
@@ -81,7 +82,7 @@ export const plan = {
   },
   drafts: {
     emptyTitle: 'Write now, post later',
-    emptyMessage: 'Get a caption ready here, far from any feed.',
+    emptyMessage: 'Get a caption ready here,\nfar from any feed.',
     emptyAction: 'Write a draft',
     noPlatform: 'No platform',
     deleted: 'Draft deleted',

@@ -85,8 +85,8 @@ export const protection = {
   },
   intercept: {
     title: 'What are you opening {{name}} for?',
-    routineTitle: '{{name}} is paused for now',
-    limitTitle: 'That’s all of {{name}} for today',
+    routineTitle: '{{name}} is paused',
+    limitTitle: 'That’s all for today',
     summary_ordinal_one: '{{count}}st time today · {{duration}} left',
     summary_ordinal_two: '{{count}}nd time today · {{duration}} left',
     summary_ordinal_few: '{{count}}rd time today · {{duration}} left',

@@ -83,6 +83,11 @@ export function OpenOfficialAppButton({
             platformIds={listPlatformChoices(platforms, null)}
             onPress={copyAndOpenApp}
           />
+          <Button
+            variant="neutral"
+            label={t('common.cancel')}
+            onPress={() => setIsChoosingPlatform(false)}
+          />
         </Sheet>
       )}
       {protectedApp && (

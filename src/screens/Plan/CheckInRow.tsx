@@ -102,7 +102,7 @@ export function CheckInRow({occurrence, now}: CheckInRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   content: {flex: 1, paddingVertical: GAP},
-  timeBeside: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  timeBeside: {flexDirection: 'row', alignItems: 'center', gap: GAP},
   time: {minWidth: 64},
   details: {flexShrink: 1, gap: 4},
   done: {textDecorationLine: 'line-through'},
