@@ -7,7 +7,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from fastapi_users.router import ErrorCode
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 
 from app.schemas import ApiModel
@@ -96,8 +96,10 @@ async def handle_http_exception(request: Request, error: HTTPException) -> JSONR
     return build_error_response(error.status_code, body, error.headers)
 
 
-async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
-    logger.warning("database_unavailable: %s", error.orig)
+async def handle_database_error(
+    request: Request, error: sqlalchemy_errors.SQLAlchemyError
+) -> JSONResponse:
+    logger.warning("database_unavailable: %s", error)
     body = ErrorResponse(error="database_unavailable", detail="PostgreSQL is unavailable")
     return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, body)
 
@@ -106,4 +108,5 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
-    app.exception_handler(OperationalError)(handle_database_error)
+    app.exception_handler(sqlalchemy_errors.OperationalError)(handle_database_error)
+    app.exception_handler(sqlalchemy_errors.TimeoutError)(handle_database_error)

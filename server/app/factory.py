@@ -5,9 +5,9 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from app import health
-from app.config import router as config
 from app.config.cache import ConfigCache
 from app.config.listener import follow_publications
+from app.config.router import add_config_routes
 from app.config.shipped import load_shipped_config
 from app.database import create_engine, create_session
 from app.entitlement import router as entitlement
@@ -51,7 +51,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.endpoint.__name__,
     )
     # Routes are matched in order, and the config route takes nearly all traffic.
-    app.include_router(config.router)
+    add_config_routes(app)
     app.include_router(entitlement.router)
     app.include_router(health.router)
     app.include_router(operators.router)

@@ -67,12 +67,12 @@ async def upload_file(client, content, route="publications"):
 
 
 async def wait_for_config(client, version):
-    """Poll a server, which may still be starting, until it serves `version`."""
+    """Poll a server, which may still be starting, until it serves at least `version`."""
     async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
         while True:
             with suppress(httpx.ConnectError):
                 config = (await client.get(CONFIG_PATH)).json()
-                if config["version"] == version:
+                if config["version"] >= version:
                     return config
             await asyncio.sleep(0.05)
 

@@ -2,32 +2,55 @@ import asyncio
 from contextlib import suppress
 from http import HTTPStatus
 
-from fastapi import APIRouter, Request, Response, WebSocket, WebSocketDisconnect, status
+from fastapi import FastAPI, Request, Response, WebSocket, WebSocketDisconnect, status
 
 from app.config.cache import ConfigCache, get_config_cache
 from app.config.schemas import CapabilityConfig
-from app.errors import describe_errors
-
-router = APIRouter(prefix="/config", tags=["config"])
+from app.errors import ApiError, describe_errors
 
 CACHE_CONTROL = "public, max-age=300, stale-if-error=86400"
 VERSION_WAIT_TIMEOUT_SECONDS = 0.5
+# Not an endpoint parameter: FastAPI's parameter validation costs a fifth of the throughput.
+VERSION_PARAMETER = {"name": "version", "in": "query", "schema": {"type": "integer"}}
 
 
-@router.get(
-    "/capabilities.json",
-    response_model=CapabilityConfig,
-    responses={304: {"description": "Not Modified"}, **describe_errors(422)},
-)
-async def get_capabilities(request: Request, version: int | None = None) -> Response:
+class InvalidVersionError(ApiError):
+    status_code = 422
+    code = "invalid_request"
+
+
+def add_config_routes(app: FastAPI) -> None:
+    """Register on `app` itself: an included router costs a tenth of the throughput."""
+    app.add_api_route(
+        "/config/capabilities.json",
+        get_capabilities,
+        tags=["config"],
+        response_model=CapabilityConfig,
+        responses={304: {"description": "Not Modified"}, **describe_errors(422)},
+        openapi_extra={"parameters": [VERSION_PARAMETER]},
+    )
+    app.add_api_websocket_route("/config/updates", stream_config_versions)
+
+
+def parse_min_version(request: Request) -> int:
+    if not request.scope["query_string"]:
+        return 0
+    try:
+        return int(request.query_params.get("version", 0))
+    except ValueError as error:
+        raise InvalidVersionError("version must be an integer") from error
+
+
+async def get_capabilities(request: Request) -> Response:
     """Returns the current config. Pass an announced `version` to bypass cached older ones."""
     config_cache = get_config_cache(request)
     cache_control = CACHE_CONTROL
-    if version is not None and version > config_cache.current.version:
+    min_version = parse_min_version(request)
+    if min_version > config_cache.current.version:
         # Another instance can announce a version a moment before this one loads it.
         try:
             async with asyncio.timeout(VERSION_WAIT_TIMEOUT_SECONDS):
-                await config_cache.wait_for_version(version)
+                await config_cache.wait_for_version(min_version)
         except TimeoutError:
             cache_control = "no-store"
 
@@ -41,7 +64,6 @@ async def get_capabilities(request: Request, version: int | None = None) -> Resp
     return Response(config.body, headers=headers, media_type="application/json")
 
 
-@router.websocket("/updates")
 async def stream_config_versions(websocket: WebSocket) -> None:
     """Send `{"version": N}` on connection and on each publication. Clients send nothing."""
     await websocket.accept()

@@ -3,6 +3,7 @@ import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 
 from tests.entitlement.certificates import encode_private_key
+from tests.helpers import open_client
 
 
 class MockStoreApi:
@@ -19,6 +20,14 @@ class MockStoreApi:
         if isinstance(response, Exception):
             raise response
         return response
+
+
+@pytest.fixture
+async def client(app):
+    """Skips the application's start-up, which only loads the config."""
+    async with open_client(app) as client:
+        yield client
+    await app.state.engine.dispose()
 
 
 @pytest.fixture
