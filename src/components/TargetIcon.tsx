@@ -1,19 +1,18 @@
-import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import type {ReactNode} from 'react';
-import type {PlatformId} from '../types/identifiers';
-import {IconTile} from './IconTile';
+import {isPlatformId} from '../types/identifiers';
+import {AppIcon} from './AppIcon';
 import {PlatformIcon} from './PlatformIcon';
 
 interface TargetIconProps {
-  /** Null for a protected app that has no platform. */
-  platformId: PlatformId | null;
+  /** A platform id or a package name. */
+  targetId: string;
   size: number;
 }
 
-export function TargetIcon({platformId, size}: TargetIconProps): ReactNode {
-  return platformId ? (
-    <PlatformIcon platformId={platformId} size={size} />
+export function TargetIcon({targetId, size}: TargetIconProps): ReactNode {
+  return isPlatformId(targetId) ? (
+    <PlatformIcon platformId={targetId} size={size} />
   ) : (
-    <IconTile icon={faMobileScreen} size={size} />
+    <AppIcon packageName={targetId} size={size} />
   );
 }

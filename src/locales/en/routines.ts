@@ -1,3 +1,5 @@
+import {common} from './common';
+
 export const routines = {
   title: 'Routines',
   create: 'New routine',
@@ -14,13 +16,13 @@ export const routines = {
       label: 'Focus',
       description: 'Only Messages can open while it’s on.',
       templateName: 'Deep work',
-      templateSummary: 'Weekdays, {{timeRange}}',
+      templateSummary: 'Weekdays\n{{timeRange}}',
     },
     sleep: {
       label: 'Sleep',
       description: 'Everything waits, Messages too.',
       templateName: 'Wind down',
-      templateSummary: 'Every night, {{timeRange}}',
+      templateSummary: 'Every night\n{{timeRange}}',
     },
   },
   empty: {
@@ -47,7 +49,7 @@ export const routines = {
   },
   errors: {
     required: 'Give this routine a name.',
-    tooLong: 'Use at most {{max}} characters.',
+    tooLong: common.tooLong,
     sameTime: 'Choose an end time that differs from the start.',
     noWeekday: 'Choose at least one day.',
     noTarget: 'Choose at least one platform or app.',

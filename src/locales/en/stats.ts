@@ -27,8 +27,7 @@ export const stats = {
   },
   empty: {
     title: 'Your week starts here',
-    message:
-      'Open a platform with a purpose. Your minutes and blocked feeds will show up here.',
+    message: 'After a session, your minutes and blocked feeds show up here.',
     action: 'Choose a platform',
   },
 };

@@ -61,21 +61,19 @@ function TargetIcons({targets}: Pick<RoutineScopeProps, 'targets'>): ReactNode {
     return <Badge tone="warning" label={t('routines.noTargets')} />;
   }
   // A platform and its apps share one icon.
-  const icons = [
-    ...new Map(
-      targets.map(({id, platformId}) => [platformId ?? id, platformId]),
-    ),
+  const targetIds = [
+    ...new Set(targets.map(({id, platformId}) => platformId ?? id)),
   ];
   const shownCount =
-    icons.length > MAX_ICON_COUNT ? MAX_ICON_COUNT - 1 : icons.length;
+    targetIds.length > MAX_ICON_COUNT ? MAX_ICON_COUNT - 1 : targetIds.length;
   return (
     <View style={styles.items}>
-      {icons.slice(0, shownCount).map(([key, platformId]) => (
-        <TargetIcon key={key} platformId={platformId} size={ITEM_SIZE} />
+      {targetIds.slice(0, shownCount).map(id => (
+        <TargetIcon key={id} targetId={id} size={ITEM_SIZE} />
       ))}
-      {shownCount < icons.length && (
+      {shownCount < targetIds.length && (
         <Text variant="chip" color="onSurfaceVariant">
-          {t('routines.moreTargets', {total: icons.length - shownCount})}
+          {t('routines.moreTargets', {total: targetIds.length - shownCount})}
         </Text>
       )}
     </View>

@@ -11,7 +11,7 @@ import {
 import {useTheme} from '../../styles/theme';
 import {RADIUS} from '../../styles/tokens';
 
-const AXIS_HOURS = [0, 6, 12, 18, 24];
+const AXIS_HOURS = [6, 12, 18];
 
 /** Decorative: marks the hours of the day that the routine covers. */
 export function DayTimeline({times}: {times: RoutineTimes}): ReactNode {
@@ -32,7 +32,9 @@ export function DayTimeline({times}: {times: RoutineTimes}): ReactNode {
             key={hour}
             variant="chip"
             color="onSurfaceVariant"
-            allowFontScaling={false}>
+            align="center"
+            allowFontScaling={false}
+            style={styles.hour}>
             {formatHour(hour)}
           </Text>
         ))}
@@ -65,5 +67,7 @@ const styles = StyleSheet.create({
   timeline: {gap: 6},
   track: {height: 12, borderRadius: RADIUS.pill, overflow: 'hidden'},
   segment: {position: 'absolute', top: 0, bottom: 0},
-  axis: {flexDirection: 'row', justifyContent: 'space-between'},
+  // Each label is a quarter of the day wide, and centered on its hour.
+  axis: {flexDirection: 'row', justifyContent: 'center'},
+  hour: {width: '25%'},
 });

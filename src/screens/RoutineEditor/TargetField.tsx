@@ -41,18 +41,16 @@ export function TargetField({
   };
 
   function renderOption(option: TargetOption): ReactNode {
-    const {kind, id, name, platformId} = option;
+    const {kind, id, name} = option;
     return (
       <Chip
         key={id}
         role="checkbox"
-        label={name}
-        accessibilityLabel={
-          kind === 'app' ? t('routines.appName', {name}) : name
-        }
-        leading={<TargetIcon platformId={platformId} size={22} />}
+        label={kind === 'app' ? t('routines.appName', {name}) : name}
+        leading={<TargetIcon targetId={id} size={22} />}
         selected={isTargetSelected(value, option)}
         onPress={() => onChange(toggleTarget(value, option, options))}
+        style={styles.chip}
       />
     );
   }
@@ -88,4 +86,5 @@ export function TargetField({
 
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  chip: {gap: 6, paddingHorizontal: 10},
 });

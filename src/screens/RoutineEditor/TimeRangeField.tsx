@@ -8,7 +8,6 @@ import {Text} from '../../components/Text';
 import {TimePickerSheet} from '../../components/TimePickerSheet';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
-import {useIsCompactScreen} from '../../hooks/useIsCompactScreen';
 import {endsNextDay, type RoutineTimes} from '../../lib/routines/windows';
 import {MIN_TOUCH_SIZE} from '../../styles/tokens';
 import {DayTimeline} from './DayTimeline';
@@ -60,9 +59,9 @@ function TimeButton({
   onChange,
 }: TimeButtonProps): ReactNode {
   const {t} = useTranslation();
-  const isCompactScreen = useIsCompactScreen();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const value = useFormatter().formatWallTime(wallTime);
+  const hasDayPeriod = value.length > wallTime.length;
   return (
     <>
       <Touchable
@@ -73,7 +72,7 @@ function TimeButton({
           {label}
         </Text>
         <Text
-          variant={isCompactScreen ? 'heading' : 'title'}
+          variant={hasDayPeriod ? 'heading' : 'title'}
           align={align}
           numberOfLines={1}
           adjustsFontSizeToFit>

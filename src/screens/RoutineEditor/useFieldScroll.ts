@@ -1,6 +1,9 @@
 import {useEffect, useRef, useState, type Ref} from 'react';
 import type {LayoutChangeEvent, ScrollView} from 'react-native';
 
+/** A taller field scrolls to its end, where its error message is. */
+const MAX_SHOWN_HEIGHT = 300;
+
 interface FieldScroll<Field> {
   scrollRef: Ref<ScrollView>;
   /** Returns the `onLayout` handler of `field`, which is a direct child of the scroll view. */
@@ -22,8 +25,10 @@ export function useFieldScroll<Field>(): FieldScroll<Field> {
 
   return {
     scrollRef,
-    trackLayout: field => event =>
-      offsets.set(field, event.nativeEvent.layout.y),
+    trackLayout: field => event => {
+      const {y, height} = event.nativeEvent.layout;
+      offsets.set(field, y + Math.max(0, height - MAX_SHOWN_HEIGHT));
+    },
     scrollToField: field => setRequest({field}),
   };
 }

@@ -5,8 +5,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
+import {IconTile, TILE_SIZE} from '../../components/IconTile';
 import {Text} from '../../components/Text';
+import {useIsCompactScreen} from '../../hooks/useIsCompactScreen';
 import {sumBy} from '../../lib/arrays';
 import {useServices} from '../../lib/services/ServicesContext';
 import type {DayStats} from '../../lib/stats/weekStats';
@@ -51,13 +52,22 @@ interface CountCardProps {
 function CountCard({icon, tone, count, label}: CountCardProps): ReactNode {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
+  const isCompactScreen = useIsCompactScreen();
   return (
     <Card
       accessible
       role="group"
       aria-label={t('common.labelledValue', {label, value: count})}
-      style={[styles.card, {flexBasis: MIN_CARD_WIDTH * fontScale}]}>
-      <IconTile icon={icon} tone={tone} />
+      style={[
+        styles.card,
+        isCompactScreen && styles.compactCard,
+        {flexBasis: MIN_CARD_WIDTH * fontScale},
+      ]}>
+      <IconTile
+        icon={icon}
+        tone={tone}
+        size={isCompactScreen ? 32 : TILE_SIZE}
+      />
       <View style={styles.text}>
         <Text variant="heading">{count}</Text>
         <Text variant="caption" color="onSurfaceVariant">
@@ -78,5 +88,6 @@ const styles = StyleSheet.create({
     gap: GAP,
     padding: 14,
   },
+  compactCard: {gap: 8, paddingLeft: 12, paddingRight: 4},
   text: {flex: 1},
 });

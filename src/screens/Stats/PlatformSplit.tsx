@@ -25,12 +25,7 @@ export function PlatformSplit({days}: {days: readonly DayStats[]}): ReactNode {
     key,
     secondsUsed,
     label: getTargetName(key),
-    icon: (
-      <TargetIcon
-        platformId={isPlatformId(key) ? key : null}
-        size={SPLIT_ICON_SIZE}
-      />
-    ),
+    icon: <TargetIcon targetId={key} size={SPLIT_ICON_SIZE} />,
   }));
   return <SplitList title={t('stats.byPlatform')} rows={rows} />;
 }
