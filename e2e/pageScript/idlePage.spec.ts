@@ -46,9 +46,15 @@ function takeCalls(page, frameCount = 5) {
 test('1,000 mutations in one frame of a loading page cause one scan', async ({
   page,
 }) => {
-  await openChat(page, `<script>calls.length = 0; ${MUTATION_SCRIPT}</script>`);
+  await openChat(
+    page,
+    `<script>
+      calls.length = 0;
+      var frameCalls = ${MUTATION_SCRIPT}.then(() => waitForFrames(1)).then(() => [...calls]);
+    </script>`,
+  );
 
-  const calls = await takeCalls(page);
+  const calls = await page.evaluate('frameCalls');
 
   expect(calls.filter(name => name === 'querySelectorAll')).toHaveLength(1);
 });

@@ -37,6 +37,7 @@ describe('path prefixes', () => {
     ['reddit://r/memes', 'invalidPath'],
     ['https://example.org/r/memes', 'otherSite'],
     ['www.example.org/r/memes', 'otherSite'],
+    ['example.org/r/memes', 'otherSite'],
     ['youtube.com/gaming', 'otherSite'],
     ['/', 'blocksStartUrl'],
     ['/r/..', 'blocksStartUrl'],

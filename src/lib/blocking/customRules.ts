@@ -14,6 +14,8 @@ import {parseUrl} from './parseUrl';
 import {findRouteKind} from './platformRoutes';
 import {isValidSelector} from './selectorSyntax';
 
+// Only these are taken for a host, because handles can contain dots too.
+const LEADING_HOST = /^(www\.|[\w.-]+\.(com|net|org)(\/|$))/i;
 const WHOLE_PAGE_SELECTOR = /(^|,)([\s>]*(html|body|:root|\*))+\s*(,|$)/i;
 
 export type CustomRuleError =
@@ -91,7 +93,7 @@ function parsePathPrefix(
   platformId: PlatformId,
 ): CustomRuleResult {
   const link = findPastedLink(input, config);
-  if (link ? link.platformId !== platformId : /^www\./i.test(input)) {
+  if (link ? link.platformId !== platformId : LEADING_HOST.test(input)) {
     return {error: 'otherSite'};
   }
   const platform = getPlatformConfig(config, platformId);

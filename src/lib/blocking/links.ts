@@ -1,11 +1,8 @@
 import type {PlatformId} from '../../types/identifiers';
 import type {AppConfig} from '../config/appConfig';
-import {parseTypedUrl} from './parseUrl';
+import {findUrlInText, parseTypedUrl} from './parseUrl';
 import {findPlatformByHost} from './platformRoutes';
 
-// Share text follows a link with a space, a quote or full-width punctuation.
-const LINK_WITH_SCHEME =
-  /https?:\/\/[^\s<>"\u200b-\u206f\u3000-\u303f\uff00-\uffef]+/i;
 const LINK_WITHOUT_SCHEME = /^[\w.-]+([/?#]\S*)?$/;
 const TRAILING_PUNCTUATION = /[.,;!?)\]']{1,3}$/;
 const GOOGLE_SIGN_IN_HOST = /^accounts\.google\.(com|(com?\.)?[a-z]{2})$/;
@@ -27,7 +24,7 @@ export function findPastedLink(
   config: AppConfig,
 ): PastedLink | null {
   const input = text.trim();
-  const linkWithScheme = LINK_WITH_SCHEME.exec(input)?.[0];
+  const linkWithScheme = findUrlInText(input);
   const link = LINK_WITHOUT_SCHEME.test(input) ? input : linkWithScheme;
   const url = link && parseTypedUrl(link.replace(TRAILING_PUNCTUATION, ''));
   if (!url) {

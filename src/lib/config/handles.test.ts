@@ -13,6 +13,7 @@ test.each([
   '＠mira.pottery',
   '\u202a@mira.pottery\u202c',
   'instagram.com/mira.pottery',
+  'See my profile: https://instagram.com/mira.pottery',
   'https://www.instagram.com/Mira.Pottery/?igsh=aB1',
   'https://www.instagram.com/mira.pottery/reels/',
 ])('%j gives the same Instagram handle', text => {

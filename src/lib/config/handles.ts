@@ -1,6 +1,6 @@
 import {findRouteKind} from '../blocking/platformRoutes';
 import {decodePath, isHostInDomains} from '../blocking/normalizedUrl';
-import {parseTypedUrl} from '../blocking/parseUrl';
+import {findUrlInText, parseTypedUrl} from '../blocking/parseUrl';
 import {compileRoutePattern, matchAnyPattern} from '../blocking/routePatterns';
 import type {PlatformConfig} from './appConfig';
 import {fillUrlTemplate} from './urlTemplates';
@@ -34,7 +34,7 @@ export function parseHandle(
 ): {handle: string} | {error: HandleError} {
   const input = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
   const parts = input.includes('/')
-    ? parseProfileLink(input, platform)
+    ? parseProfileLink(findUrlInText(input) ?? input, platform)
     : {namespace: '', name: input.replace(/^@\s*/, '')};
   if (!parts) {
     return {error: 'notProfileLink'};

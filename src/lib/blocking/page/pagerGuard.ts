@@ -12,6 +12,8 @@ import {
  */
 export type PagerScope = 'none' | 'elements' | 'document';
 
+// A chat can use proximity snapping to stay at its last message.
+const VERTICAL_PAGING_SNAP = /^(y|block|both) mandatory/;
 const LISTENER_OPTIONS = {capture: true, passive: false};
 
 /** The item on which a pager opened. */
@@ -35,7 +37,7 @@ export function createPagerGuard(
     return (
       element.matches(pagerSelector) ||
       (scope === 'document' && element === document.documentElement) ||
-      (/^(y|block|both)/.test(getComputedStyle(element).scrollSnapType) &&
+      (VERTICAL_PAGING_SNAP.test(getComputedStyle(element).scrollSnapType) &&
         element.querySelector('video') !== null)
     );
   }

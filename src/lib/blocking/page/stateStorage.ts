@@ -6,7 +6,10 @@ const STORAGE_KEY = 'errand';
 
 export function loadState(fallback: NavigationState): NavigationState {
   try {
-    return {...fallback, ...JSON.parse(sessionStorage[STORAGE_KEY])};
+    return {
+      ...fallback,
+      ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
+    };
   } catch {
     return fallback;
   }
@@ -14,7 +17,7 @@ export function loadState(fallback: NavigationState): NavigationState {
 
 export function saveState(state: NavigationState): void {
   try {
-    sessionStorage[STORAGE_KEY] = JSON.stringify(state);
+    sessionStorage.setItem(STORAGE_KEY, JSON.stringify(state));
   } catch {
     // The app holds its own copy and evaluates every document load.
   }
