@@ -63,7 +63,7 @@ export function PageBar({
           numberOfLines={1}
           ellipsizeMode="head"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {state.host}
+          {state.host.replace(/^www\./, '')}
         </Text>
       </View>
       {children}

@@ -18,7 +18,10 @@ import {
   type PageState,
 } from '../../lib/sessions/pageState';
 
-type BrowserHandlers = Pick<BrowserProps, keyof BrowserProps & `on${string}`>;
+type BrowserHandlers = Omit<
+  BrowserProps,
+  'ref' | 'startUrl' | 'containerId' | 'userAgent' | 'pageScript'
+>;
 
 /**
  * Connects a web view to `reducePage`. The state lives outside React because
@@ -57,21 +60,22 @@ export class PageController {
       const {mount, status} = this.state.getState();
       return mount.id === mountId && hasWebView(status);
     };
+    const createHandler = (event: PageEvent) => (): void => {
+      if (isCurrent()) {
+        this.dispatchEvent(event);
+      }
+    };
     return {
-      // An allowed request can itself move to a new web view.
+      // Checked twice: an allowed request can discard this web view, as Google's sign-in does.
       onRequest: request =>
         isCurrent() && this.handleRequest(request) && isCurrent(),
       onUrlChange: (url, hasHistory) =>
         isCurrent() && this.handleUrlChange(url, hasHistory),
       onMessage: (data, sourceUrl) =>
         isCurrent() && this.handleMessage(data, sourceUrl),
-      onLoadEnd: () => isCurrent() && this.dispatchEvent({type: 'loadEnded'}),
-      onLoadError: () =>
-        isCurrent() &&
-        this.dispatchEvent({type: 'failed', status: 'loadError'}),
-      onRendererCrash: () =>
-        isCurrent() &&
-        this.dispatchEvent({type: 'failed', status: 'rendererCrash'}),
+      onLoadEnd: createHandler({type: 'loadEnded'}),
+      onLoadError: createHandler({type: 'failed', status: 'loadError'}),
+      onRendererCrash: createHandler({type: 'failed', status: 'rendererCrash'}),
     };
   }
 

@@ -41,7 +41,7 @@ export function PlatformPage({
   const isPaused = isSuspended || notice !== null || pendingLink !== null;
 
   useHardwareBack(() => {
-    if (!page.goBack()) {
+    if (isSuspended || !page.goBack()) {
       noticeOptions.exitAction.onPress();
     }
   });

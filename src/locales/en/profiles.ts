@@ -51,7 +51,7 @@ export const profiles = {
     delete: {
       title: 'Delete “{{label}}”?',
       message:
-        'This signs it out and removes it from this phone. Your {{platform}} account stays as it is.',
+        'This signs it out and removes it from this phone. Your {{platform}} account itself isn’t affected.',
       done: 'Deleted “{{label}}”',
     },
     noIsolation:

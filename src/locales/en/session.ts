@@ -54,7 +54,7 @@ export const session = {
     signInRefused: {
       title: 'Sign-in was refused',
       message:
-        'Google and some others don’t allow signing in inside apps. Public pages on {{platform}} still open without an account.',
+        'Google and some others don’t allow signing in inside apps. Go back to try another way, or use {{platform}} signed out.',
     },
     loadError: {
       title: 'Couldn’t load this page',

@@ -132,6 +132,18 @@ if (Platform.OS === 'android') {
       expect(services.browser.currentUrl).toBe(RESULTS_URL);
     });
 
+    test('ends the session once the timer has ended', async () => {
+      const services = await renderSearchSession();
+      await followLink(services, VIDEO_URL);
+      await advanceTime(600 * SECOND_MS);
+
+      await pressSystemBack();
+
+      expect(readCollection(services, 'sessions')).toMatchObject([
+        {endReason: 'timer'},
+      ]);
+    });
+
     test('ends the session on the start page', async () => {
       const services = await renderSearchSession();
 

@@ -25,6 +25,7 @@ import {
   VIDEO_URL,
   YOUTUBE_HOME_URL,
 } from '../../../test/sessionActions';
+import {bundledConfig} from '../../lib/config/bundledConfig';
 
 const BLOCK_MESSAGE = {source: 'errand', action: 'block', reason: 'shortVideo'};
 const CONSENT_URL = 'https://consent.youtube.com/m';
@@ -142,6 +143,41 @@ describe('a custom rule', () => {
     await followLink(services, HISTORY_URL);
 
     expect(services.browser.currentUrl).toBe(HISTORY_URL);
+  });
+});
+
+describe('a rule that is published during a session', () => {
+  async function renderSessionAndPublish() {
+    const services = await renderSearchSession();
+    const version = bundledConfig.version + 1;
+    const platforms = bundledConfig.platforms.map(platform => ({
+      ...platform,
+      routes: {
+        ...platform.routes,
+        feed: [...platform.routes.feed, '/feed/history'],
+      },
+    }));
+    services.api.config = {...bundledConfig, version, platforms};
+    await runAction(() => services.api.announceConfigVersion(version));
+    return services;
+  }
+
+  test('does not change that session', async () => {
+    const services = await renderSessionAndPublish();
+
+    await followLink(services, HISTORY_URL);
+
+    expect(services.browser.currentUrl).toBe(HISTORY_URL);
+  });
+
+  test('applies from the next session', async () => {
+    const services = await renderSessionAndPublish();
+    await pressButton('End');
+    await startSearch();
+
+    await followLink(services, HISTORY_URL);
+
+    expect(getHeading('Blocked: endless feed')).toBeOnTheScreen();
   });
 });
 
