@@ -38,7 +38,7 @@ export const pro = {
   },
   price: '<amount>{{price}}</amount> a month',
   priceLoading: 'Getting the price…',
-  renewalTerms: 'Renews monthly until you cancel in {{store}}.',
+  renewalTerms: 'Renews until you cancel in {{store}}.',
   paidUntil: 'Paid until {{date}}',
   terms: 'Terms',
   privacy: 'Privacy',

@@ -2,9 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
 import {Button} from '../../components/Button';
 import {TextButton} from '../../components/TextButton';
+import {useIsCompactScreen} from '../../hooks/useIsCompactScreen';
 import type {ProStatus} from '../../lib/entitlement/entitlement';
+import {SCREEN_PADDING} from '../../styles/tokens';
 import {SubscriptionTerms} from './SubscriptionTerms';
 import type {Price} from './usePrice';
 import type {StoreActions} from './useStoreActions';
@@ -28,14 +31,17 @@ interface PaywallFooterProps {
 export function PaywallFooter({
   status,
   price,
-  actions: {runningAction, runAction},
+  actions: {notice, runningAction, runAction},
   onReloadPrice,
 }: PaywallFooterProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactScreen();
   const mainAction = MAIN_ACTIONS[status.kind];
+  const canBuy = price.status === 'loaded' && notice !== 'pending';
   return (
     <>
+      {isCompact && <Divider bold style={styles.divider} />}
       {status.kind !== 'unverified' && (
         <SubscriptionTerms status={status} price={price} />
       )}
@@ -44,7 +50,7 @@ export function PaywallFooter({
       ) : (
         <Button
           label={t(`pro.${mainAction}`)}
-          disabled={mainAction === 'buy' && price.status === 'loading'}
+          disabled={mainAction === 'buy' && !canBuy}
           loading={runningAction === mainAction}
           onPress={() => runAction(mainAction)}
         />
@@ -73,6 +79,8 @@ export function PaywallFooter({
 }
 
 const styles = StyleSheet.create({
+  // Marks the edge under which the benefits scroll.
+  divider: {marginTop: -8, marginHorizontal: -SCREEN_PADDING},
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
