@@ -48,6 +48,11 @@ const BASE_PALETTES = {
   dark: DARK_PALETTE,
 };
 
+/** Translucent cards come out lighter on green and yellow than on blue, so the gradient needs a margin. */
+const BASE_GRADIENT = BRAND_GRADIENT.map(color =>
+  Color(color).darken(0.1).hex(),
+);
+
 const MAX_SATURATION = 100;
 const LIGHTNESS_PRECISION = 0.05;
 
@@ -88,7 +93,7 @@ function tintPalette(palette: Palette, accent: Color): Palette {
 export function createCustomTheme({accentColor, base}: CustomTheme): Theme {
   const accent = Color(accentColor);
   return createTheme(tintPalette(BASE_PALETTES[base], accent), base, {
-    gradient: BRAND_GRADIENT.map(color => tintColor(color, accent)),
+    gradient: BASE_GRADIENT.map(color => tintColor(color, accent)),
     palette: tintPalette(BRAND_PALETTE, accent),
   });
 }

@@ -5,7 +5,6 @@ export const theme = {
   customDetail: 'Pick your own color',
   customLocked: 'Part of Pro. Try it here first',
   customKept: 'Kept for when Pro is back',
-  preview: 'Preview',
   previewLabel: 'A sample of the theme',
   accentColor: 'Accent color',
   base: 'Base',
@@ -25,7 +24,7 @@ export const theme = {
   },
   sample: {
     headline: 'What do you need?',
-    detail: 'One task, then back to your day',
+    detail: 'One task at a time',
     action: 'Start',
   },
 };

@@ -3,20 +3,20 @@ import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faMoon} from '@fortawesome/free-solid-svg-icons/faMoon';
 import {faPalette} from '@fortawesome/free-solid-svg-icons/faPalette';
 import {faSun} from '@fortawesome/free-solid-svg-icons/faSun';
-import type {ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View, type ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconTile} from '../../components/IconTile';
 import {ListGroup} from '../../components/ListGroup';
 import {RadioRow} from '../../components/RadioRow';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {SectionHeader} from '../../components/SectionHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useIsPro} from '../../hooks/useIsPro';
 import {useCollection} from '../../lib/store/StoresContext';
 import type {RouteProps} from '../../navigation/routes';
+import {GAP} from '../../styles/tokens';
 import {settingsSchema, type Settings} from '../../types/settings';
 import {AccentColorPicker} from './AccentColorPicker';
 import {ThemePreview} from './ThemePreview';
@@ -36,8 +36,19 @@ export function ThemeScreen({navigation}: RouteProps<'Theme'>): ReactNode {
   const subtitles = useModeSubtitles();
   const editor = useThemeEditor();
   const {customTheme, selectCustomTheme} = editor;
+  const [initialMode] = useState(editor.mode);
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** On a small phone, choosing Custom adds its controls outside the viewport. */
+  function revealCustomControls(): void {
+    if (initialMode !== 'custom') {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t('theme.title')} exit="back" />}
       footer={
         editor.isLocked && (
@@ -64,10 +75,9 @@ export function ThemeScreen({navigation}: RouteProps<'Theme'>): ReactNode {
           ))}
         </ListGroup>
       </View>
-      <SectionHeader title={t('theme.preview')} />
       <ThemePreview theme={editor.previewTheme} />
       {editor.mode === 'custom' && (
-        <>
+        <View onLayout={revealCustomControls} style={styles.customControls}>
           <AccentColorPicker
             value={customTheme.accentColor}
             onChange={accentColor =>
@@ -79,12 +89,11 @@ export function ThemeScreen({navigation}: RouteProps<'Theme'>): ReactNode {
             options={BASES.map(base => ({
               value: base,
               label: t(`theme.bases.${base}`),
-              icon: MODE_ICONS[base],
             }))}
             value={customTheme.base}
             onChange={base => selectCustomTheme({...customTheme, base})}
           />
-        </>
+        </View>
       )}
     </Screen>
   );
@@ -100,3 +109,7 @@ function useModeSubtitles(): Partial<Record<Settings['theme'], string>> {
     custom: isPro ? t('theme.customDetail') : lockedSubtitle,
   };
 }
+
+const styles = StyleSheet.create({
+  customControls: {gap: GAP},
+});
