@@ -7,8 +7,8 @@ export const rules = {
   toggle: 'Rule {{pattern}}',
   inactive: 'Inactive',
   empty: {
-    title: 'Something else pulling you in?',
-    message: 'Block a page of {{platform}}, or hide a part of one.',
+    title: 'Still getting pulled in?',
+    message: 'Block or hide more of {{platform}}.',
     add: 'Add a rule',
     unlock: 'Add rules with Pro',
   },

@@ -1,5 +1,5 @@
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
