@@ -1,13 +1,15 @@
 import type {SectionName} from './backupFormat';
 
+/** `recordNumber` starts at 1. `path` locates a value in the file, as in `drafts[0].text`. */
 export type BackupFailure =
   | {code: 'tooLarge' | 'empty' | 'malformed' | 'notBackup' | 'newerVersion'}
   | {code: 'missingSection'; section: SectionName}
+  | {code: 'duplicateRecord'; section: SectionName; recordNumber: number}
   | {
-      code: 'invalidRecord' | 'duplicateRecord';
+      code: 'invalidRecord';
       section: SectionName;
-      /** Starts at 1. */
       recordNumber: number;
+      path: string;
     }
   | {
       code: 'tooManyInFile' | 'tooManyAfterMerge';

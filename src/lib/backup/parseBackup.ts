@@ -29,10 +29,11 @@ export interface Backup {
 /** Every version of the format keeps these two fields. */
 const headerSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.int().min(1),
+  version: z.unknown().optional(),
 });
 
 const bodySchema = z.object({
+  version: z.literal(BACKUP_VERSION),
   exportedAt: timestampSchema,
   data: z.record(z.string(), z.unknown()),
 });
@@ -81,7 +82,7 @@ function parseBody(text: string): z.infer<typeof bodySchema> {
   if (!header) {
     throw new BackupError({code: 'notBackup'});
   }
-  if (header.version > BACKUP_VERSION) {
+  if (typeof header.version === 'number' && header.version > BACKUP_VERSION) {
     throw new BackupError({code: 'newerVersion'});
   }
   const body = bodySchema.safeParse(json).data;
@@ -118,7 +119,14 @@ function parseSection<Name extends SectionName>(
     const recordNumber = index + 1;
     const result = schema.safeParse(value);
     if (!result.success) {
-      throw new BackupError({code: 'invalidRecord', section, recordNumber});
+      const fieldPath = result.error.issues[0]?.path ?? [];
+      const path = z.core.toDotPath([section, index, ...fieldPath]);
+      throw new BackupError({
+        code: 'invalidRecord',
+        section,
+        recordNumber,
+        path,
+      });
     }
     const key = getKey(result.data);
     if (seenKeys.has(key)) {

@@ -56,7 +56,7 @@ export const backup = {
     missingSection:
       'That backup is damaged: “{{section}}” is missing. Export it again.',
     invalidRecord:
-      'That backup is damaged: entry {{recordNumber}} under “{{section}}” isn’t valid. Export it again.',
+      'That backup is damaged: entry {{recordNumber}} under “{{section}}” isn’t valid ({{path}}). Export it again.',
     duplicateRecord:
       'That backup is damaged: entry {{recordNumber}} under “{{section}}” appears twice. Export it again.',
     tooManyInFile:
