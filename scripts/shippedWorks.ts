@@ -14,6 +14,7 @@ export interface Work {
 interface LockEntry {
   license?: string;
   dependencies?: Record<string, string>;
+  optionalDependencies?: Record<string, string>;
 }
 
 /** Keyed by the package's directory. The project's own key is empty. */
@@ -28,7 +29,8 @@ const BUILD_TOOL_PATTERNS = [
 ];
 
 const LICENSE_FILE_NAME = /^(MIT-)?LICEN[CS]E/i;
-const COPYRIGHT_LINE = /^Copyright .*$/gm;
+/** The lookahead skips wrapped lines of the license text itself. */
+const COPYRIGHT_LINE = /^Copyright (?!and |Holder).*$/gm;
 
 /** Returns the icons, the font and the npm packages that the app contains. */
 export function listShippedWorks(): Work[] {
@@ -49,6 +51,12 @@ export function listShippedWorks(): Work[] {
       notice: readCopyrightNotice('assets/fonts/OFL.txt'),
     },
     ...listShippedPackages(),
+    // A build tool, but the bundle contains its module loader.
+    {
+      name: '@expo/cli',
+      licenseId: 'MIT',
+      notice: readPackageNotice('node_modules/expo'),
+    },
   ];
 }
 
@@ -59,7 +67,11 @@ function listShippedPackages(): Work[] {
   const worksByDirectory = new Map<string, Work>();
 
   function visitDependencies(parentDirectory: string): void {
-    const names = Object.keys(entries[parentDirectory]?.dependencies ?? {});
+    const parent = entries[parentDirectory];
+    const names = Object.keys({
+      ...parent?.dependencies,
+      ...parent?.optionalDependencies,
+    });
     for (const name of names.filter(isShipped)) {
       const directory = resolveDirectory(entries, parentDirectory, name);
       if (!worksByDirectory.has(directory)) {
