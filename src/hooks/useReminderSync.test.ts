@@ -9,6 +9,7 @@ import {
 import {
   enterText,
   pressButton,
+  pressControl,
   renderApp,
   runAction,
 } from '../../test/renderApp';
