@@ -48,17 +48,15 @@ export function MonthCalendar({
 
   const days = eachDayOfInterval({start: month, end: endOfMonth(month)});
   const markedDates = Object.fromEntries(
-    days
-      .map(getDayKey)
-      .map(day => [
-        day,
-        {
-          inactive: day < today,
-          marked: plannedDays.includes(day),
-          selected: day === selectedDay,
-          today: day === today,
-        },
-      ]),
+    days.map(getDayKey).map(day => [
+      day,
+      {
+        inactive: day < today,
+        marked: plannedDays.includes(day),
+        selected: day === selectedDay,
+        today: day === today,
+      },
+    ]),
   );
 
   return (
