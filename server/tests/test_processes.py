@@ -4,7 +4,6 @@ import asyncio
 import json
 import sys
 from contextlib import AsyncExitStack, asynccontextmanager
-from pathlib import Path
 from queue import Queue
 
 import httpx
@@ -96,7 +95,9 @@ async def test_schemathesis_finds_no_server_error(operator, tmp_path):
     async with run_servers(1, module="dev") as (client,):
         await authorize_client(client)
         process = await asyncio.create_subprocess_exec(
-            Path(sys.executable).with_name("schemathesis"),
+            sys.executable,
+            "-m",
+            "schemathesis.cli",
             "run",
             OPENAPI_PATH,
             f"--url={client.base_url}",
