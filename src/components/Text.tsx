@@ -27,6 +27,7 @@ export function Text({
   const {colors} = useTheme();
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={
         DISPLAY_VARIANTS.includes(variant) ? COMPACT_FONT_SCALE : undefined
       }

@@ -1,0 +1,67 @@
+import type {en} from '../en';
+import type {Translation} from '../translation';
+
+export const rules: Translation<typeof en.rules> = {
+  title: '屏蔽规则',
+  platform: '平台',
+  yourRules: '我的规则',
+  newRule: '新建规则',
+  editRule: '编辑规则',
+  toggle: '规则 {{pattern}}',
+  inactive: '未生效',
+  empty: {
+    title: '还是停不下来？',
+    message: '屏蔽或隐藏 {{platform}} 的更多内容。',
+    add: '添加规则',
+    unlock: '用 Pro 添加规则',
+  },
+  expired: {
+    title: '规则已保留，但未生效',
+    message: '订阅 Pro 后会立即恢复。',
+    action: '了解 Pro',
+  },
+  builtIn: {
+    title: '始终开启',
+    note: 'Errand 会持续更新这些规则。它们免费，且无法关闭。',
+    shortVideoPages: {title: '短视频', detail: '短视频信息流不会打开'},
+    feedPages: {title: '无尽信息流', detail: '首页和发现页不会打开'},
+    videoPaging: {title: '下一个视频', detail: '别人发来的视频播完即停'},
+    autoplay: {title: '自动播放', detail: '视频结束后不会接着播'},
+    shortVideoLinks: {title: '短视频入口', detail: '隐藏相关标签页和栏目'},
+    feedLinks: {title: '信息流入口', detail: '隐藏相关标签页'},
+    recommendations: {title: '推荐', detail: '隐藏推荐内容'},
+    appPrompts: {title: '“打开应用”提示', detail: '隐藏相关横幅'},
+  },
+  kindLabel: '规则类型',
+  kinds: {
+    pathPrefix: {
+      name: '屏蔽页面',
+      summary: '屏蔽这些页面',
+      label: '链接或路径',
+      hint: '粘贴 {{platform}} 的链接，或输入路径。它的下级页面也会被屏蔽。',
+      effect: '屏蔽此页面及其下级页面',
+    },
+    cssSelector: {
+      name: '隐藏局部',
+      summary: '隐藏这部分',
+      label: 'CSS 选择器',
+      hint: '{{platform}} 上所有匹配的内容都会隐藏，登录页面除外。',
+      effect: '隐藏所有匹配的内容',
+    },
+  },
+  save: '保存规则',
+  delete: '删除规则',
+  saved: '规则已保存。',
+  deleted: '规则已删除。',
+  errors: {
+    empty: '请输入要屏蔽或隐藏的内容。',
+    tooLong: '最多 {{maxLength}} 个字符。',
+    tooManyRules: '最多 {{maxCount}} 条规则，请先删除一条。',
+    duplicate: '已经有这条规则了。',
+    invalidPath: '请输入链接或 /trending 这样的路径，不要含空格或 *。',
+    otherSite: '这不是 {{platform}} 的链接。',
+    invalidSelector: '这不是 CSS 选择器。请检查括号和引号，并去掉 { }。',
+    blocksStartUrl: '这会屏蔽 Errand 要为你打开的页面，请缩小范围。',
+    blocksSignIn: '这会导致你无法登录，请缩小范围。',
+  },
+};
