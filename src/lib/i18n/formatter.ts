@@ -1,4 +1,5 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {subMinutes} from 'date-fns/subMinutes';
 import type {TFunction} from 'i18next';
 import {createRange} from '../arrays';
 import type {DeviceLocale} from '../services/system';
@@ -45,9 +46,11 @@ export function createFormatter(
   function formatDate(date: Date, options: Intl.DateTimeFormatOptions): string {
     const cacheKey = JSON.stringify(options);
     const format =
-      formatCache.get(cacheKey) ?? new Intl.DateTimeFormat(localeTag, options);
+      formatCache.get(cacheKey) ??
+      new Intl.DateTimeFormat(localeTag, {...options, timeZone: 'UTC'});
     formatCache.set(cacheKey, format);
-    return format.format(date);
+    // A DateTimeFormat keeps its initial time zone, but the device's zone can change.
+    return format.format(subMinutes(date, date.getTimezoneOffset()));
   }
 
   function formatTime(date: Date): string {

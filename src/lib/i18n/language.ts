@@ -21,5 +21,9 @@ export function resolveLocaleTag(
   language: Language,
   deviceTags: readonly string[],
 ): string {
+  // A Traditional Chinese tag would mix two scripts on one screen.
+  if (language === 'zh') {
+    return 'zh-Hans';
+  }
   return deviceTags.find(tag => findLanguage(tag) === language) ?? language;
 }
