@@ -1,5 +1,6 @@
 import {useEffect, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {PAUSE_MEDIA_SCRIPT} from '../../lib/blocking/pageScript';
@@ -10,7 +11,6 @@ import {LoadingCover} from './LoadingCover';
 import {NoticeCover, type Notice, type NoticeOptions} from './NoticeCover';
 import type {PageController} from './PageController';
 import {PageWebView} from './PageWebView';
-import {useHardwareBack} from './useHardwareBack';
 import {usePageNetwork} from './usePageNetwork';
 
 /** `Keyboard.dismiss` does not reach a field inside the web view. */

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BrandScreen} from '../../components/BrandScreen';
 import {Button} from '../../components/Button';
-import {useHardwareBack} from '../../components/PlatformPage/useHardwareBack';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useAppProtection} from '../../hooks/useAppProtection';
 import {useGraceOffer} from '../../hooks/useGraceOffer';
 import {useCollection} from '../../lib/store/StoresContext';
