@@ -75,3 +75,15 @@ export function getStartUrlTemplates(
     .filter(template => template !== null)
     .concat(getPlatformConfig(config, platformId).creatorUrl);
 }
+
+/** Keeps the identity of unchanged platforms, by which their compiled routes are cached. */
+export function renamePlatforms(
+  config: AppConfig,
+  names: Partial<Record<PlatformId, string>>,
+): AppConfig {
+  const platforms = config.platforms.map(platform => {
+    const name = names[platform.id] ?? platform.name;
+    return name === platform.name ? platform : {...platform, name};
+  });
+  return {...config, platforms};
+}

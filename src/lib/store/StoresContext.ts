@@ -1,6 +1,7 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
-import type {AppConfig} from '../config/appConfig';
+import {renamePlatforms, type AppConfig} from '../config/appConfig';
 import type {CollectionName, CollectionValues} from './collections';
 import type {JournalEntry} from './journal';
 import type {CollectionStores, Stores} from './stores';
@@ -36,6 +37,13 @@ export function useCollection<Name extends CollectionName>(
   return useStore(stores[name].state);
 }
 
+/** The current config, with the platform names of the app's language. */
 export function useConfig(): AppConfig {
-  return useStore(useStores().config);
+  const {t} = useTranslation();
+  const config = useStore(useStores().config);
+  return useMemo(
+    () =>
+      renamePlatforms(config, t('common.platformNames', {returnObjects: true})),
+    [config, t],
+  );
 }

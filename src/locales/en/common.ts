@@ -43,6 +43,8 @@ export const common = {
     stats: 'Stats',
     settings: 'Settings',
   },
+  /** The platforms whose name differs by language. The others use the config's. */
+  platformNames: {naver: 'NAVER', xiaohongshu: 'Xiaohongshu'},
   purposes: {
     search: 'Search',
     timedBrowse: 'Timed browse',

@@ -43,8 +43,7 @@ export const picker = {
     focusWithoutPro: 'Only Messages can open right now, with Pro.',
     closed: '{{platform}} is paused for now.',
     limitReached: 'Limit reached',
-    limitMessage:
-      'You can still drop in for 2 minutes at a time. Timed browse is back tomorrow.',
+    limitMessage: 'You can still drop in for 2 minutes at a time.',
   },
   profile: {
     label: 'Profile',

@@ -9,7 +9,7 @@ import {
 import {getCapability} from '../../lib/config/appConfig';
 import {useServices} from '../../lib/services/ServicesContext';
 import type {RunningSession} from '../../lib/sessions/runningSession';
-import {useStores} from '../../lib/store/StoresContext';
+import {useConfig, useStores} from '../../lib/store/StoresContext';
 import type {SessionRequest} from '../../types/session';
 import type {SessionController} from './SessionController';
 
@@ -20,9 +20,10 @@ export function useSessionPage(
 ): PageController {
   const {device} = useServices();
   const stores = useStores();
+  const config = useConfig();
   const isPro = useIsPro();
   const [policyOptions] = useState<NavigationPolicyOptions>(() => ({
-    config: stores.config.getState(),
+    config,
     customRules: isPro ? stores.customRules.getValue() : [],
     platformId,
     purpose,

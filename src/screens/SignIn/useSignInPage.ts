@@ -4,7 +4,7 @@ import {PageController} from '../../components/PlatformPage/PageController';
 import {upsertById} from '../../lib/arrays';
 import {createNavigationPolicy} from '../../lib/blocking/navigationPolicy';
 import {useServices} from '../../lib/services/ServicesContext';
-import {useStores} from '../../lib/store/StoresContext';
+import {useConfig, useStores} from '../../lib/store/StoresContext';
 import type {Profile} from '../../types/profile';
 
 export type ProfileIdentity = Pick<
@@ -23,10 +23,11 @@ export function useSignInPage(identity: ProfileIdentity): {
 } {
   const {clock, device, webContainers} = useServices();
   const stores = useStores();
+  const config = useConfig();
   const [containerId] = useState(() => device.createUuid());
   const [page] = useState(() => {
     const policy = createNavigationPolicy({
-      config: stores.config.getState(),
+      config,
       platformId: identity.platformId,
       confinement: 'signIn',
     });
