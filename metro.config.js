@@ -15,4 +15,9 @@ config.resolver.blockList = [
   ...UNBUNDLED_DIRECTORIES.map(createDirectoryPattern),
 ];
 
+// Evaluates a module on first use, so that launch skips the other screens' libraries.
+config.transformer.getTransformOptions = async () => ({
+  transform: {experimentalImportSupport: true, inlineRequires: true},
+});
+
 module.exports = config;
