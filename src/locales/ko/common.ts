@@ -46,6 +46,7 @@ export const common: Translation<typeof en.common> = {
     stats: '통계',
     settings: '설정',
   },
+  platformNames: {naver: '네이버', xiaohongshu: '샤오홍슈'},
   purposes: {
     search: '검색',
     timedBrowse: '잠깐 둘러보기',

@@ -4,9 +4,9 @@ import type {Translation} from '../translation';
 export const home: Translation<typeof en.home> = {
   title: '무엇을 할까요?',
   summary: {
-    minutesToday: '오늘 사용(분)',
+    minutesToday: '분 사용',
     minutesLeft: '{{minutes}}분 남음',
-    platformCount_other: '플랫폼 {{count}}개 기준',
+    platformCount_other: '오늘, 플랫폼 {{count}}개 기준',
     blockedCount_other: '오늘 피드 {{count}}번 차단',
     nothingBlocked: '피드 차단 중',
   },
@@ -24,7 +24,7 @@ export const home: Translation<typeof en.home> = {
   addPlatform: '플랫폼 추가',
   empty: {
     title: '아직 플랫폼이 없어요',
-    message: '자주 쓰는 플랫폼을 추가하고 피드 없이 열어 보세요.',
+    message: '자주 쓰는 플랫폼을 추가하고\n피드 없이 열어 보세요.',
   },
   checkInOffer: {
     title: '볼일은 마쳤나요?',

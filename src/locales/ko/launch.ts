@@ -8,9 +8,9 @@ export const launch: Translation<typeof en.launch> = {
       '삭제된 것은 없어요. 저장 공간이 남아 있는지 확인한 뒤 다시 시도해 주세요.',
   },
   newerVersion: {
-    title: 'Errand를 업데이트해 주세요',
+    title: '업데이트가 필요해요',
     message:
-      '더 새로운 버전에서 저장한 데이터예요. 안전하게 남아 있고, 업데이트하면 다시 열려요.',
+      '더 새로운 버전에서 저장한 데이터예요. 안전하게 남아 있고, Errand를 업데이트하면 다시 열려요.',
   },
   renderError: {
     title: '문제가 생겼어요',

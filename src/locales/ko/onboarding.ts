@@ -11,12 +11,12 @@ export const onboarding: Translation<typeof en.onboarding> = {
     examples: {
       messages: '친구에게 답장하기',
       search: '그 레시피 찾기',
-      following: '크리에이터 한 명만 보기',
+      following: '좋아하는 채널 보기',
     },
   },
   purposes: {
     title: '언제나 목적부터\n정하고 시작해요',
-    message: '할 일만 정하세요. 나머지는 Errand가 치워 둘게요.',
+    message: '할 일만 정하세요.\n나머지는 Errand가 치워 둘게요.',
     choose: {
       title: '목적을 골라요',
       message: '검색하거나, 팔로우한 사람의 소식을 보거나, 몇 분만 둘러보세요.',

@@ -40,14 +40,13 @@ export const picker: Translation<typeof en.picker> = {
     signIn: '{{platform}}에 로그인',
   },
   banner: {
-    routineUntil: '{{time}}까지 ‘{{name}}’ 진행 중',
+    routineUntil: '{{time}}까지 ‘{{name}}’ 루틴',
     routineAlways: '‘{{name}}’ 진행 중',
     focus: '지금은 메시지만 열 수 있어요.',
     focusWithoutPro: '지금은 Pro로 메시지만 열 수 있어요.',
     closed: '지금은 {{platform}} 쉬는 시간이에요.',
     limitReached: '한도 도달',
-    limitMessage:
-      '한 번에 2분씩은 들를 수 있어요. 잠깐 둘러보기는 내일 다시 열려요.',
+    limitMessage: '한 번에 2분씩은 들를 수 있어요.',
   },
   profile: {
     label: '프로필',

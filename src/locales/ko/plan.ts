@@ -76,7 +76,7 @@ export const plan: Translation<typeof en.plan> = {
     failed: '알림을 예약하지 못했어요. Errand를 다시 열어 주세요.',
     checkInDeleted: '삭제된 확인 일정이에요.',
     deniedTitle: '알림이 꺼져 있어요',
-    deniedMessage: '확인 일정은 저장되지만 알려 드릴 수 없어요.',
+    deniedMessage: '일정은 저장되지만 알려 드릴 수 없어요.',
     allow: '알림 허용',
     inexactTitle: '알림이 늦을 수 있어요',
     inexactMessage: '제때 받으려면 ‘알람 및 리마인더’를 허용해 주세요.',

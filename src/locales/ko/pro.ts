@@ -22,7 +22,7 @@ export const pro: Translation<typeof en.pro> = {
     unverified: '거의 다 됐어요',
   },
   summaries: {
-    free: '검색, 잠깐 둘러보기, 보호 기능은 계속 무료예요.',
+    free: '검색, 잠깐 둘러보기, 보호는 늘 무료예요.',
     active: 'Errand를 응원해 주셔서 고마워요.',
     expired: '초안은 그대로 있고, 규칙과 테마도 보관 중이에요.',
     unverified: '다시 구매하지 않아도 돼요.',

@@ -43,13 +43,13 @@ export const profiles: Translation<typeof en.profiles> = {
   },
   confirm: {
     signOut: {
-      title: '‘{{label}}’에서 로그아웃할까요?',
+      title: '‘{{label}}’에서\n로그아웃할까요?',
       message:
         '이 프로필의 {{platform}} 쿠키와 사이트 데이터를 휴대전화에서 지워요. 언제든 다시 로그인할 수 있어요.',
       done: '‘{{label}}’에서 로그아웃했어요',
     },
     delete: {
-      title: '‘{{label}}’ 프로필을 삭제할까요?',
+      title: '‘{{label}}’ 프로필을\n삭제할까요?',
       message:
         '로그아웃하고 이 휴대전화에서 삭제해요. {{platform}} 계정 자체에는 영향이 없어요.',
       done: '‘{{label}}’ 프로필을 삭제했어요',
@@ -61,7 +61,7 @@ export const profiles: Translation<typeof en.profiles> = {
   },
   limits: {
     noIsolation: {
-      title: '플랫폼마다 프로필 하나만 돼요',
+      title: '플랫폼당 프로필은 하나예요',
       message:
         '이 휴대전화에서는 두 계정을 분리할 수 없어요. Android 시스템 WebView를 업데이트하면 해결될 수 있어요.',
     },

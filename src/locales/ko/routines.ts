@@ -9,7 +9,7 @@ export const routines: Translation<typeof en.routines> = {
   tooMany: '루틴은 {{max}}개까지예요. 하나를 삭제하면 추가할 수 있어요.',
   activeNow: '진행 중',
   timeRange: '{{start}}~{{end}}',
-  timeRangeNextDay: '{{start}}~다음 날 {{end}}',
+  timeRangeNextDay: '{{start}}~익일 {{end}}',
   moreTargets: '+{{total}}',
   noTargets: '쉬는 대상 없음',
   kind: '루틴 종류',
@@ -30,7 +30,7 @@ export const routines: Translation<typeof en.routines> = {
   empty: {
     title: '나만의 시간을 지켜요',
     message:
-      '루틴은 정해 둔 시간에 플랫폼을 쉬게 해요. 하나 골라 시작하고 나중에 조정해 보세요.',
+      '루틴은 정해 둔 시간에 플랫폼을 쉬게 해요.\n하나 골라 시작하고 나중에 조정해 보세요.',
     addTemplate: '{{name}} 추가: {{summary}}',
   },
   name: '이름',
@@ -46,7 +46,7 @@ export const routines: Translation<typeof en.routines> = {
   save: '루틴 저장',
   delete: {
     action: '루틴 삭제',
-    title: '‘{{name}}’ 루틴을 삭제할까요?',
+    title: '‘{{name}}’ 루틴을\n삭제할까요?',
     message: '나중에 다시 쓰려면 삭제하지 말고 꺼 두세요.',
   },
   errors: {

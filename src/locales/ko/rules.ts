@@ -11,7 +11,7 @@ export const rules: Translation<typeof en.rules> = {
   inactive: '적용 안 됨',
   empty: {
     title: '아직도 자꾸 빠져드나요?',
-    message: '{{platform}}에서 더 차단하거나 숨겨 보세요.',
+    message: '{{platform}}에서 더 많이 가려 보세요.',
     add: '규칙 추가',
     unlock: 'Pro로 규칙 추가',
   },

@@ -10,7 +10,7 @@ export const session: Translation<typeof en.session> = {
   continueSignedOut: '로그인 없이 계속',
   stayHere: '여기 머물기',
   offlineWithTimer:
-    'Wi-Fi나 모바일 데이터를 확인해 주세요. 타이머는 계속 가고 있어요.',
+    'Wi-Fi나 모바일 데이터를 확인해 주세요.\n타이머는 계속 가고 있어요.',
   stillOffline: '아직 오프라인이에요. 연결되면 페이지가 바로 돌아와요.',
   extendByMinutes_other: '{{count}}분 연장',
   extendBySeconds_other: '{{count}}초 연장',
@@ -42,16 +42,16 @@ export const session: Translation<typeof en.session> = {
     messagesOnly: {
       title: '지금은 메시지만 돼요',
       message:
-        '읽고 답장할 수 있어요. {{platform}}의 나머지는 나중에 다시 열려요.',
+        '읽고 답장할 수 있어요.\n{{platform}}의 나머지는 나중에 다시 열려요.',
     },
     offline: {
       title: '인터넷 연결이 없어요',
-      message: 'Wi-Fi나 모바일 데이터를 확인한 뒤 다시 시도해 주세요.',
+      message: 'Wi-Fi나 모바일 데이터를 확인한 뒤\n다시 시도해 주세요.',
     },
     unavailable: {
-      title: '지금은 열 수 없는 페이지예요',
+      title: '지금은 열 수 없어요',
       message:
-        '{{platform}}에서 다른 페이지로 보냈어요. 잠시 뒤 다시 시도해 주세요.',
+        '{{platform}}에서 다른 페이지로 보냈어요.\n잠시 뒤 다시 시도해 주세요.',
     },
     signInRefused: {
       title: '로그인이 거부됐어요',
@@ -61,11 +61,11 @@ export const session: Translation<typeof en.session> = {
     loadError: {
       title: '페이지를 열지 못했어요',
       message:
-        '{{platform}}에서 응답이 없어요. 연결을 확인하고 다시 시도해 주세요.',
+        '{{platform}}에서 응답이 없어요.\n연결을 확인하고 다시 시도해 주세요.',
     },
     rendererCrash: {
       title: '페이지가 멈췄어요',
-      message: '메모리가 부족한 것 같아요. 다시 시도하면 새로 불러와요.',
+      message: '메모리가 부족한 것 같아요.\n다시 시도하면 새로 불러와요.',
     },
   },
   externalLink: {
@@ -85,11 +85,11 @@ export const session: Translation<typeof en.session> = {
     planned_other: '계획한 {{count}}분이 지났어요.',
     finished: '이번 세션의 시간을 다 썼어요.',
     dailyLimit: '오늘 {{platform}} 시간은 여기까지예요.',
-    routineTitle: '‘{{name}}’ 루틴이 시작됐어요',
+    routineTitle: '‘{{name}}’ 루틴이\n시작됐어요',
     routine: '이 루틴 동안 {{platform}} 이용을 쉬어요.',
     routineUntil: '{{platform}} 이용은 {{time}}부터 다시 가능해요.',
-    minutesUsed: '분 사용',
-    blocked: '번 차단',
-    minutesLeft: '분 오늘 남음',
+    minutesUsed: '사용(분)',
+    blocked: '차단',
+    minutesLeft: '오늘 잔여(분)',
   },
 };

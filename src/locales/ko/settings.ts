@@ -18,7 +18,7 @@ export const settings: Translation<typeof en.settings> = {
   },
   deleteAll: {
     row: '모든 데이터 삭제',
-    title: '모든 데이터를 삭제할까요?',
+    title: '모든 데이터를\n삭제할까요?',
     message:
       '모든 프로필에서 로그아웃하고 이 휴대전화의 한도, 루틴, 초안, 알림, 기록을 지워요. 되돌릴 수 없어요. Pro 구독은 스토어에서 해지할 때까지 계속돼요.',
     confirm: '모두 삭제',

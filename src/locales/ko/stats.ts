@@ -13,8 +13,8 @@ export const stats: Translation<typeof en.stats> = {
     more: '{{percent}}% 증가',
     same: '변화 없음',
   },
-  comparison: '그 전주: 하루 {{duration}}',
-  noComparison: '아직 비교할 지난주 기록이 없어요',
+  comparison: '이전 7일: 하루 {{duration}}',
+  noComparison: '아직 비교할 이전 기록이 없어요',
   blocked: '차단',
   intercepts_other: '앱 멈춤',
   byPlatform: '플랫폼별',
@@ -28,7 +28,7 @@ export const stats: Translation<typeof en.stats> = {
   },
   empty: {
     title: '한 주가 여기서 시작돼요',
-    message: '세션을 마치면 사용 시간과 차단한 피드가 여기에 표시돼요.',
+    message: '세션을 마치면 사용 시간과\n차단한 피드가 여기에 표시돼요.',
     action: '플랫폼 선택',
   },
 };

@@ -23,7 +23,7 @@ export const backup: Translation<typeof en.backup> = {
     customRules: '自定义屏蔽规则',
     pins: '置顶的创作者',
     drafts: '草稿',
-    checkIns: '查看计划',
+    checkIns: '定时查看',
     usage: '使用记录天数',
   },
   review: {
@@ -32,7 +32,7 @@ export const backup: Translation<typeof en.backup> = {
     effects: {
       title: '不会删除任何内容',
       message:
-        '两边都有的限额、时段和规则以备份为准。你的查看计划和较新的草稿会保留，使用时长不会减少。',
+        '两边都有的限额、时段和规则以备份为准。你的定时查看和较新的草稿会保留，使用时长不会减少。',
     },
     skipped_other: '{{count}} 条规则或置顶无效，将被跳过',
     confirm: '导入',

@@ -46,6 +46,7 @@ export const common: Translation<typeof en.common> = {
     stats: '统计',
     settings: '设置',
   },
+  platformNames: {naver: 'NAVER', xiaohongshu: '小红书'},
   purposes: {
     search: '搜索',
     timedBrowse: '限时浏览',

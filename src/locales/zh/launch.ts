@@ -29,7 +29,7 @@ export const launch: Translation<typeof en.launch> = {
   },
   collections: {
     backoffCounts: '今天的等待时间',
-    checkIns: '查看计划',
+    checkIns: '定时查看',
     customRules: '自定义屏蔽规则',
     drafts: '草稿',
     entitlement: 'Pro 状态',

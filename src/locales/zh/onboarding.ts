@@ -16,7 +16,7 @@ export const onboarding: Translation<typeof en.onboarding> = {
   },
   purposes: {
     title: '每次打开，\n都从目的开始',
-    message: '你决定来做什么，其余的交给 Errand 挡住。',
+    message: '你决定做什么，Errand 挡住其余的。',
     choose: {
       title: '选个目的',
       message: '搜索、看看关注的人，或者只逛几分钟。',

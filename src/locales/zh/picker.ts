@@ -46,7 +46,7 @@ export const picker: Translation<typeof en.picker> = {
     focusWithoutPro: '现在只能打开私信（需要 Pro）。',
     closed: '{{platform}} 已暂停。',
     limitReached: '已达限额',
-    limitMessage: '每次仍可进去 2 分钟。限时浏览明天恢复。',
+    limitMessage: '每次仍可进去 2 分钟。',
   },
   profile: {
     label: '账号',

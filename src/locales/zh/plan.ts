@@ -2,12 +2,12 @@ import type {en} from '../en';
 import type {Translation} from '../translation';
 
 export const plan: Translation<typeof en.plan> = {
-  sections: {checkIns: '查看计划', drafts: '草稿'},
+  sections: {checkIns: '定时查看', drafts: '草稿'},
   repeats: {none: '仅一次', daily: '每天', weekly: '每周'},
   home: {
     next: '下次查看：{{time}}',
     overdue: '已错过查看：{{time}}',
-    emptyTitle: '还没有查看计划',
+    emptyTitle: '还没安排下次查看',
     emptyMessage: '选个时间，晚点再看',
   },
   quick: {
@@ -27,7 +27,7 @@ export const plan: Translation<typeof en.plan> = {
   calendar: {
     previousMonth: '上个月',
     nextMonth: '下个月',
-    plannedDay: '{{date}}，有查看计划',
+    plannedDay: '{{date}}，有定时查看',
   },
   checkIns: {
     emptyTitle: '晚点再看也不迟',
@@ -37,11 +37,11 @@ export const plan: Translation<typeof en.plan> = {
     overdue: '已错过 · {{day}}',
     doneLabel: '完成：{{title}}',
     clearDone: '清除已完成（{{count}}）',
-    deleted_other: '已删除 {{count}} 个查看计划',
+    deleted_other: '已删除 {{count}} 个定时查看',
   },
   checkIn: {
-    title: '查看计划',
-    newTitle: '新建查看计划',
+    title: '定时查看',
+    newTitle: '新建定时查看',
     date: '日期',
     time: '时间',
     repeat: '重复',
@@ -63,20 +63,20 @@ export const plan: Translation<typeof en.plan> = {
     doneTitle: '这个计划已完成',
     doneMessage: '选个新时间即可再次安排。',
     timeNotInFuture: '这个时间已经过了，请选晚一些的。',
-    limitTitle: '你已有 {{max}} 个查看计划',
+    limitTitle: '你已有 {{max}} 个定时查看',
     limitMessage: '已达上限，删除一个才能再添加。',
     saved: '已安排，{{time}} 提醒你。',
     savedWithoutReminder: '已保存，但通知未开启。',
     savedInexact: '已保存，但提醒可能会延迟。',
   },
   reminder: {
-    channel: '查看计划提醒',
+    channel: '定时查看提醒',
     title: '查看时间到了',
     body: '你计划现在去看一看。',
     failed: '无法设置提醒。请重新打开 Errand 再试。',
-    checkInDeleted: '该查看计划已删除。',
+    checkInDeleted: '该定时查看已删除。',
     deniedTitle: '提醒未开启',
-    deniedMessage: '查看计划已保存，但 Errand 无法通知你。',
+    deniedMessage: '计划已保存，但 Errand 无法通知你。',
     allow: '允许通知',
     inexactTitle: '提醒可能会延迟',
     inexactMessage: '允许“闹钟和提醒”，即可准时收到。',

@@ -31,7 +31,7 @@ export const protection: Translation<typeof en.protection> = {
     choose: '选择应用',
     emptyTitle: '还没有选择应用',
     emptyMessage: 'Errand 只对你选的应用生效',
-    sharedLimit: '与 {{name}} 共用限额',
+    sharedLimit: '共用 {{name}} 限额',
     ownLimit: '每天 {{duration}}',
   },
   privacy: {

@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 
 export const strict: Translation<typeof en.strict> = {
   title: '严格模式',
-  subtitle: '放宽规则需等待 24 小时',
+  subtitle: '放宽需等 24 小时',
   confirm: {
     title: '开启严格模式？',
     message:

@@ -165,6 +165,6 @@ describe('the override in Settings', () => {
 
     await pressControl('radio', '简体中文');
 
-    expect(reminders.channelName).toBe('查看计划提醒');
+    expect(reminders.channelName).toBe('定时查看提醒');
   });
 });
