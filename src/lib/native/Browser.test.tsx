@@ -122,16 +122,18 @@ test('reports an app scheme and its frame to onRequest', () => {
   });
 });
 
-test.each(['onLoadingStart', 'onLoadingFinish'])(
-  'reports the URL of %s',
-  handlerName => {
-    const {onUrlChange} = renderBrowser();
+test.each(
+  Platform.select({
+    android: ['onLoadingStart'],
+    ios: ['onLoadingStart', 'onLoadingFinish'],
+  }),
+)('reports the URL of %s', handlerName => {
+  const {onUrlChange} = renderBrowser();
 
-    emitNativeEvent(handlerName, {url: 'https://x.com/home', canGoBack: true});
+  emitNativeEvent(handlerName, {url: 'https://x.com/home', canGoBack: true});
 
-    expect(onUrlChange).toHaveBeenCalledWith('https://x.com/home', true);
-  },
-);
+  expect(onUrlChange).toHaveBeenCalledWith('https://x.com/home', true);
+});
 
 test('reports the end of a load', () => {
   const {onLoadEnd} = renderBrowser();
@@ -190,6 +192,17 @@ test('gives a script a serializable result', () => {
   expect(Commands.injectJavaScript.mock.lastCall[1]).toBe(
     'video.play()\n;true;',
   );
+});
+
+describeOnOs('android', () => {
+  test('does not report a cancelled redirect, which also finishes', () => {
+    const {onUrlChange} = renderBrowser({onRequest: () => false});
+    sendRequest('https://example.org/');
+
+    emitNativeEvent('onLoadingFinish', {url: 'https://example.org/'});
+
+    expect(onUrlChange).not.toHaveBeenCalled();
+  });
 });
 
 describeOnOs('ios', () => {

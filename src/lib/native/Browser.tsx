@@ -63,6 +63,19 @@ export function Browser({ref, ...props}: BrowserProps): ReactElement {
     return true;
   }
 
+  function reportUrl({url, canGoBack}: WebViewNavigation): void {
+    props.onUrlChange(url, canGoBack);
+  }
+
+  // iOS reports History API changes only here. Android reports every commit to
+  // onLoadStart, and calls onLoad also for a cancelled redirect.
+  function handleLoad(navigation: WebViewNavigation): void {
+    if (Platform.OS === 'ios') {
+      reportUrl(navigation);
+    }
+    props.onLoadEnd();
+  }
+
   return (
     <WebView
       {...initialProps}
@@ -78,13 +91,11 @@ export function Browser({ref, ...props}: BrowserProps): ReactElement {
       mediaPlaybackRequiresUserAction={false}
       webviewDebuggingEnabled={__DEV__}
       onShouldStartLoadWithRequest={handleRequest}
-      onNavigationStateChange={({url, canGoBack}) =>
-        props.onUrlChange(url, canGoBack)
-      }
       onMessage={({nativeEvent}) =>
         props.onMessage(nativeEvent.data, nativeEvent.url)
       }
-      onLoad={() => props.onLoadEnd()}
+      onLoadStart={({nativeEvent}) => reportUrl(nativeEvent)}
+      onLoad={({nativeEvent}) => handleLoad(nativeEvent)}
       onError={event => {
         // Suppresses the library's own error view.
         event.preventDefault();
