@@ -94,8 +94,10 @@ export class PageController {
     this.followRewrite(decision);
   }
 
-  private handleMessage(data: string, url: string): void {
-    const {policy, navigationState} = this.state.getState();
+  private handleMessage(data: string, sourceUrl: string): void {
+    const {policy, navigationState, url: pageUrl} = this.state.getState();
+    // Android reports only the origin, which matches no sign-in route of another site.
+    const url = pageUrl.startsWith(`${sourceUrl}/`) ? pageUrl : sourceUrl;
     const decision = parsePageMessage(data, url, policy, navigationState);
     if (decision) {
       this.dispatchEvent({type: 'attempted', url, decision});
