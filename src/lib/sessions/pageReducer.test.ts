@@ -98,6 +98,12 @@ test('Retry reopens the chat and not the video that was opened from it', () => {
   expect(state.mount.url).toBe(`${ORIGIN}/direct/t/1/`);
 });
 
+test('Retry reopens the chat and not a short link that was tapped in it', () => {
+  const state = retryAfterCrash(visitPaths('/direct/t/1/', '/share/aB1'));
+
+  expect(state.mount.url).toBe(`${ORIGIN}/direct/t/1/`);
+});
+
 test('Back leads to the start page once Retry has discarded the history', () => {
   const state = retryAfterCrash(visitPaths('/direct/t/1/'));
 

@@ -9,6 +9,7 @@ import type {
 import {evaluateNavigation} from '../blocking/evaluateNavigation';
 import {isGoogleSignInHost} from '../blocking/links';
 import type {NavigationPolicy} from '../blocking/navigationPolicy';
+import {findRouteKind} from '../blocking/platformRoutes';
 import {isResumable, remountPage, type PageState} from './pageState';
 
 /** Enough for a consent page followed by a sign-in page. More is a redirect loop. */
@@ -103,6 +104,10 @@ function allowUrl(
   }
   if (isGoogleSignInHost(host) && state.mount.userAgent !== 'webView') {
     return remountPage(state, url);
+  }
+  // The current page stays when the redirect of a short link is cancelled.
+  if (findRouteKind(url, state.policy.platform) === 'shortLink') {
+    return state;
   }
   const resumeUrl = isResumable(routeKind) ? url : state.resumeUrl;
   return {...state, url, host, navigationState, resumeUrl};
