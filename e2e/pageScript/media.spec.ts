@@ -82,6 +82,25 @@ test('the pause script pauses a video in a shadow root', async ({page}) => {
   await expect(page.locator('video')).toHaveJSProperty('paused', true);
 });
 
+test('nothing restarts the video after the pause script', async ({page}) => {
+  await page.evaluate(PAUSE_MEDIA_SCRIPT);
+
+  await page.locator('video').evaluate(video => video.play().catch(() => {}));
+  await waitForFrames(page);
+
+  await expect(page.locator('video')).toHaveJSProperty('paused', true);
+});
+
+test('a tap after the pause script lets the video play', async ({page}) => {
+  await page.evaluate(PAUSE_MEDIA_SCRIPT);
+
+  await page.getByRole('heading', {level: 1}).tap();
+  await page.locator('video').evaluate(video => video.play());
+  await waitForFrames(page);
+
+  await expect(page.locator('video')).toHaveJSProperty('paused', false);
+});
+
 for (const [name, request, property] of [
   ['full screen', 'requestFullscreen', 'fullscreenElement'],
   ['picture-in-picture', 'requestPictureInPicture', 'pictureInPictureElement'],

@@ -6,7 +6,7 @@ import {getRouteLists} from './platformRoutes';
 // Each script ends in `true` because iOS reports an error for a result that it
 // cannot serialize.
 
-/** Pauses audio and video, and leaves full screen and picture-in-picture. */
+/** Pauses audio and video until the next input, and leaves full screen and picture-in-picture. */
 export const PAUSE_MEDIA_SCRIPT = `(()=>{${PAUSE_PAGE_CODE}})();true;`;
 
 /** Returns the document-start script, whose source is page/guardPage.ts. */
