@@ -9,10 +9,13 @@ import {createBilling} from './billing';
 jest.mock('expo-iap');
 
 const SKU = 'errand_pro_monthly';
+const PAST_MS = Date.UTC(2020, 0);
+const FUTURE_MS = Date.UTC(2099, 0);
 const PURCHASE = {
   productId: SKU,
   purchaseState: 'purchased',
   purchaseToken: 'token-1',
+  ...Platform.select({ios: {expirationDateIOS: FUTURE_MS}}),
 };
 const RECEIPT = {
   store: Platform.select({ios: 'apple', android: 'google'}),
@@ -40,13 +43,24 @@ const PRODUCT = Platform.select({
   },
 });
 
+/** As in expo-iap, getAvailablePurchases omits expired and refunded transactions. */
+function mockPurchases(purchases) {
+  Iap.getAvailablePurchases.mockResolvedValue(
+    purchases.filter(
+      ({expirationDateIOS, revocationDateIOS}) =>
+        expirationDateIOS !== PAST_MS && !revocationDateIOS,
+    ),
+  );
+  Iap.latestTransactionIOS.mockResolvedValue(purchases.at(-1) ?? null);
+}
+
 function mockStore({purchases = [], buyResult = PURCHASE, buyErrorCode} = {}) {
   jest.resetAllMocks();
   const emitPurchase = mockEventSource(Iap.purchaseUpdatedListener);
   const emitError = mockEventSource(Iap.purchaseErrorListener);
   Iap.initConnection.mockResolvedValue(true);
   Iap.fetchProducts.mockResolvedValue([PRODUCT]);
-  Iap.getAvailablePurchases.mockResolvedValue(purchases);
+  mockPurchases(purchases);
   Iap.requestPurchase.mockImplementation(async () =>
     buyErrorCode ? emitError({code: buyErrorCode}) : emitPurchase(buyResult),
   );
@@ -144,7 +158,7 @@ test('has no receipt for a pending purchase', async () => {
 test('returns the purchase that a restore makes available', async () => {
   mockStore();
   Iap.restorePurchases.mockImplementation(async () =>
-    Iap.getAvailablePurchases.mockResolvedValue([PURCHASE]),
+    mockPurchases([PURCHASE]),
   );
 
   expect(await createBilling().restore()).toEqual(RECEIPT);
@@ -152,8 +166,9 @@ test('returns the purchase that a restore makes available', async () => {
 
 test('finishes a purchase of an earlier launch', async () => {
   mockStore({purchases: [PURCHASE]});
+  const billing = createBilling();
 
-  await createBilling().finishPurchase(RECEIPT);
+  await billing.finishPurchase(await billing.getCurrentReceipt());
 
   expect(Iap.finishTransaction).toHaveBeenCalledWith({
     purchase: PURCHASE,
@@ -161,7 +176,7 @@ test('finishes a purchase of an earlier launch', async () => {
   });
 });
 
-test('finishes a replayed purchase that has expired', async () => {
+test('finishes a renewal', async () => {
   const {emitPurchase} = mockStore();
   const billing = createBilling();
   billing.subscribeToReceipts(jest.fn());
@@ -193,11 +208,46 @@ test('does not report the result of buy to subscribers', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+describeOnOs('ios', () => {
+  test('returns the receipt during the billing grace period', async () => {
+    const purchase = {
+      ...PURCHASE,
+      expirationDateIOS: PAST_MS,
+      renewalInfoIOS: {gracePeriodExpirationDate: FUTURE_MS},
+    };
+    mockStore({purchases: [purchase]});
+
+    expect(await createBilling().getCurrentReceipt()).toEqual(RECEIPT);
+  });
+
+  test('returns a refunded receipt, so that the server withdraws Pro', async () => {
+    mockStore({purchases: [{...PURCHASE, revocationDateIOS: PAST_MS}]});
+
+    expect(await createBilling().getCurrentReceipt()).toEqual(RECEIPT);
+  });
+
+  test('has no receipt after the subscription has expired', async () => {
+    mockStore({purchases: [{...PURCHASE, expirationDateIOS: PAST_MS}]});
+
+    expect(await createBilling().getCurrentReceipt()).toBeNull();
+  });
+});
+
 describeOnOs('android', () => {
+  test('reports a second Buy during a pending payment as pending', async () => {
+    mockStore({
+      purchases: [{...PURCHASE, purchaseState: 'pending'}],
+      buyErrorCode: 'already-owned',
+    });
+
+    expect(await createBilling().buy()).toEqual({status: 'pending'});
+  });
+
   test('does not acknowledge a purchase twice', async () => {
     mockStore({purchases: [{...PURCHASE, isAcknowledgedAndroid: true}]});
+    const billing = createBilling();
 
-    await createBilling().finishPurchase(RECEIPT);
+    await billing.finishPurchase(await billing.getCurrentReceipt());
 
     expect(Iap.finishTransaction).not.toHaveBeenCalled();
   });

@@ -2,7 +2,6 @@ import {
   deepLinkToSubscriptions,
   ErrorCode,
   finishTransaction,
-  getAvailablePurchases,
   type Purchase,
   purchaseUpdatedListener,
   restorePurchases,
@@ -13,6 +12,7 @@ import type {Billing, PurchaseResult, Receipt} from '../services/billing';
 import {
   connectToStore,
   fetchProOffer,
+  findProPurchase,
   PRO_PRODUCT_ID,
   purchaseProOffer,
 } from './proProduct';
@@ -31,19 +31,12 @@ function isAcknowledged(purchase: Purchase): boolean {
   );
 }
 
-async function findCurrentPurchase(): Promise<Purchase | undefined> {
-  await connectToStore();
-  const purchases = await getAvailablePurchases();
-  return purchases.find(isCompletedProPurchase);
-}
-
 export function createBilling(): Billing {
-  // finishTransaction needs the Purchase, and getAvailablePurchases omits
-  // expired ones, which iOS replays until they are finished.
+  // finishTransaction needs the Purchase from which a receipt was created.
   const purchasesByToken = new Map<string, Purchase>();
   let isBuying = false;
 
-  function createReceipt(purchase: Purchase | undefined): Receipt | null {
+  function createReceipt(purchase: Purchase | null): Receipt | null {
     if (!purchase?.purchaseToken || !isCompletedProPurchase(purchase)) {
       return null;
     }
@@ -55,7 +48,7 @@ export function createBilling(): Billing {
     };
   }
 
-  function mapPurchase(purchase: Purchase | undefined): PurchaseResult {
+  function mapPurchase(purchase: Purchase | null): PurchaseResult {
     if (purchase?.purchaseState === 'pending') {
       return {status: 'pending'};
     }
@@ -71,7 +64,7 @@ export function createBilling(): Billing {
       case ErrorCode.Pending:
         return {status: 'pending'};
       case ErrorCode.AlreadyOwned:
-        return findCurrentPurchase().then(mapPurchase, () => ({
+        return findProPurchase().then(mapPurchase, () => ({
           status: 'failed',
         }));
       default:
@@ -95,17 +88,12 @@ export function createBilling(): Billing {
     async restore() {
       await connectToStore();
       await restorePurchases();
-      return createReceipt(await findCurrentPurchase());
+      return createReceipt(await findProPurchase());
     },
-    getCurrentReceipt: async () => createReceipt(await findCurrentPurchase()),
+    getCurrentReceipt: async () => createReceipt(await findProPurchase()),
     async finishPurchase({token}) {
       await connectToStore();
-      // A receipt that was stored before this launch is not in purchasesByToken.
-      const purchase =
-        purchasesByToken.get(token) ??
-        (await getAvailablePurchases()).find(
-          ({purchaseToken}) => purchaseToken === token,
-        );
+      const purchase = purchasesByToken.get(token);
       if (purchase && !isAcknowledged(purchase)) {
         await finishTransaction({purchase, isConsumable: false});
       }

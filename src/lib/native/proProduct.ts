@@ -1,12 +1,15 @@
 import {
   fetchProducts,
+  getAvailablePurchases,
   initConnection,
+  latestTransactionIOS,
   type Purchase,
   purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
   type RequestSubscriptionPropsByPlatforms,
 } from 'expo-iap';
+import {Platform} from 'react-native';
 
 export const PRO_PRODUCT_ID = 'errand_pro_monthly';
 
@@ -47,6 +50,30 @@ export async function fetchProOffer(): Promise<ProOffer> {
     localizedPrice: basePlan.displayPrice,
     request: {google: {skus: [sku], subscriptionOffers}},
   };
+}
+
+/**
+ * getAvailablePurchases omits a transaction that is refunded or in the billing
+ * grace period, and the server needs both to withdraw or extend Pro.
+ */
+async function findApplePurchase(): Promise<Purchase | null> {
+  const purchase = await latestTransactionIOS(PRO_PRODUCT_ID);
+  const expiresAtMs = Math.max(
+    purchase?.expirationDateIOS ?? 0,
+    purchase?.renewalInfoIOS?.gracePeriodExpirationDate ?? 0,
+  );
+  return expiresAtMs > Date.now() ? purchase : null;
+}
+
+async function findGooglePurchase(): Promise<Purchase | null> {
+  const purchases = await getAvailablePurchases();
+  return purchases.find(({productId}) => productId === PRO_PRODUCT_ID) ?? null;
+}
+
+/** Returns the unexpired purchase, whose payment can still be pending. */
+export async function findProPurchase(): Promise<Purchase | null> {
+  await connectToStore();
+  return Platform.OS === 'ios' ? findApplePurchase() : findGooglePurchase();
 }
 
 /** Rejects with expo-iap's error, whose `code` is an `ErrorCode`. */
