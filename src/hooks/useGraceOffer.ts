@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useShowSnackbar} from '../components/Snackbar';
 import type {Access} from '../lib/limits/access';
@@ -10,6 +9,7 @@ import type {ProtectedApp} from '../types/protectedApp';
 import {useAccess} from './useAccess';
 import {useAppProtection} from './useAppProtection';
 import {useBackoff} from './useBackoff';
+import {useExclusiveAction} from './useExclusiveAction';
 import {useFormatter} from './useFormatter';
 import {useNow} from './useNow';
 
@@ -36,18 +36,16 @@ export function useGraceOffer(
   const backoff = useBackoff('gracePeriod');
   const access = useAccess({packageName});
   const now = useNow();
-  const [isLaunching, setIsLaunching] = useState(false);
+  const {runningAction, runExclusively} = useExclusiveAction<'launch'>();
   const graceSeconds = getGraceSeconds(access, now);
 
   async function launchApp(): Promise<void> {
-    setIsLaunching(true);
     if (
       await startGracePeriod(stores, appProtection, packageName, clock.getNow())
     ) {
       backoff.recordUse();
       onLaunch();
     } else {
-      setIsLaunching(false);
       showSnackbar({text: t('protection.grace.launchFailed', {name})});
     }
   }
@@ -83,8 +81,8 @@ export function useGraceOffer(
     refusal: access.status === 'ready' ? null : getRefusal(),
     continueButton: {
       label: getLabel(),
-      disabled: backoff.remainingSeconds > 0 || isLaunching,
-      onPress: launchApp,
+      disabled: backoff.remainingSeconds > 0 || runningAction !== null,
+      onPress: () => runExclusively('launch', launchApp),
     },
     backoffProgress: backoff.progress,
   };

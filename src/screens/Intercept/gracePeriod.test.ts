@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   buildPlatform,
   buildProtectedApp,
@@ -17,6 +17,7 @@ import {
   advanceTime,
   pressButton,
   pressControl,
+  runAction,
   setSwitch,
 } from '../../../test/renderApp';
 import {
@@ -42,6 +43,18 @@ test.each([
   expect(readCollection(services, 'usage')).toMatchObject([
     {targetId, secondsUsed: 300},
   ]);
+});
+
+test('charges a double tap on Continue once', async () => {
+  const services = await renderIntercept();
+  const button = screen.getByRole('button', {name: 'Continue for 5 min'});
+
+  await runAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(readCollection(services, 'usage')).toMatchObject([{secondsUsed: 300}]);
 });
 
 test('leaves the app open until the grace period ends', async () => {
