@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useShowSnackbar} from '../components/Snackbar';
 import {useServices} from '../lib/services/ServicesContext';
+import {applyDueChanges} from '../lib/store/changes';
 import {
   addAppUsage,
   listWatchedApps,
@@ -96,6 +97,8 @@ function useIntercepts(syncMirror: SyncMirror): void {
     const unsubscribeFromIntercepts = appProtection.subscribeToIntercepts(
       async packageName => {
         removeStaleIntercept();
+        // On a warm start, this listener runs before usePendingChangeScheduler.
+        applyDueChanges(stores, clock.getNow());
         if (
           listWatchedApps(stores).some(app => app.packageName === packageName)
         ) {

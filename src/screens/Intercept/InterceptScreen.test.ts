@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
-import {buildUsageDay} from '../../../test/builders';
+import {buildSettings, buildUsageDay} from '../../../test/builders';
 import {readCollection} from '../../../test/createFakeServices';
 import {renderPlan} from '../../../test/planActions';
 import {
@@ -46,6 +46,28 @@ describe('arrival', () => {
     const {appProtection} = await renderColdStart({protectedApps: []});
 
     expect(appProtection.foregroundPackage).toBe(INSTAGRAM_PACKAGE);
+  });
+
+  test('reopens an app whose removal fell due in the background', async () => {
+    const removal = {
+      kind: 'protectedApp',
+      recordId: INSTAGRAM_PACKAGE,
+      value: null,
+      appliesAt: new Date(2027, 0, 12, 10, 0).toISOString(),
+    };
+    const services = await renderApp(
+      createProtectedServices({
+        settings: buildSettings({protectionEnabled: true, strictMode: true}),
+        pendingChanges: [removal],
+      }),
+    );
+    await setForeground(services, false);
+    // Android runs no JavaScript timer in the background.
+    services.clock.setNow(new Date(2027, 0, 13, 10, 0));
+
+    await launchNativeApp(services);
+
+    expect(services.appProtection.foregroundPackage).toBe(INSTAGRAM_PACKAGE);
   });
 
   test('shows the count and the remaining time of the platform', async () => {
