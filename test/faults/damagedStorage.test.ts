@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {COLLECTION_NAMES} from '../../src/lib/store/collections';
 import {loadStores} from '../../src/lib/store/loadStores';
 import {NewerVersionError} from '../../src/lib/store/storageFormat';
+import {repairCollections} from '../../src/lib/store/stores';
 import fixture from '../fixtures/storageVersion1.json';
 import {createServicesWithItems, VERSION_1_ITEMS} from './version1Storage';
 
@@ -39,20 +40,26 @@ describe.each(COLLECTION_NAMES)('%s', name => {
       ),
     ],
   ])('%s', (_, damagedText) => {
-    function assertAfterLoad(assertResult) {
+    function assertAfterRepair(assertResult) {
       const property = fc.asyncProperty(damagedText, async text => {
         const services = createServices(text);
         const stores = await loadEveryCollection(services);
-        assertResult({text, stores, items: services.storage.getSnapshot()});
+        const {damagedNames} = stores.storageStatus.getState();
+        await repairCollections(stores);
+        assertResult({
+          text,
+          damagedNames,
+          items: services.storage.getSnapshot(),
+        });
       });
       return fc.assert(property, PROPERTY_OPTIONS);
     }
 
     test('leaves the other keys unchanged', () =>
-      assertAfterLoad(({items}) => expect(items).toMatchObject(otherItems)));
+      assertAfterRepair(({items}) => expect(items).toMatchObject(otherItems)));
 
     test('is kept under a recovery key', () =>
-      assertAfterLoad(({items, text}) =>
+      assertAfterRepair(({items, text}) =>
         expect(Object.entries(items)).toContainEqual([
           expect.stringContaining(`errand.recovery.${name}.`),
           text,
@@ -60,18 +67,21 @@ describe.each(COLLECTION_NAMES)('%s', name => {
       ));
 
     test('is reported', () =>
-      assertAfterLoad(({stores}) =>
-        expect(stores.storageStatus.getState().damagedNames).toEqual([name]),
+      assertAfterRepair(({damagedNames}) =>
+        expect(damagedNames).toEqual([name]),
       ));
   });
 
-  test('damaged fails the load when the recovery copy cannot be written', async () => {
+  test('damaged is not replaced when the recovery copy cannot be written', async () => {
     const services = createServices('{');
-    services.storage.failWrites();
+    const stores = await loadEveryCollection(services);
+    jest
+      .spyOn(services.storage, 'setItem')
+      .mockRejectedValueOnce(new Error('ENOSPC'));
 
-    await expect(loadEveryCollection(services)).rejects.toThrow(
-      `errand.recovery.${name}`,
-    );
+    await repairCollections(stores);
+
+    expect(services.storage.items.get(key)).toBe('{');
   });
 
   test('from a newer version fails the load and changes nothing', async () => {

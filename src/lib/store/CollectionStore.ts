@@ -16,6 +16,8 @@ export class CollectionStore<T> {
   private status: 'unloaded' | 'open' | 'closed' = 'unloaded';
   private pendingLoad: Promise<void> | null = null;
   private lastWrite = Promise.resolve(true);
+  /** Stored text with invalid records. The next write first copies it to a recovery key. */
+  private damagedText: string | null = null;
 
   constructor(
     private readonly name: CollectionName,
@@ -29,7 +31,7 @@ export class CollectionStore<T> {
     return this.state.getState();
   }
 
-  /** Reads the stored value once. After a rejection, the next call reads again. */
+  /** Reads the stored value once, and writes nothing. After a rejection, the next call reads again. */
   loadValue(): Promise<void> {
     this.pendingLoad ??= this.readValue().catch(error => {
       this.pendingLoad = null;
@@ -80,7 +82,8 @@ export class CollectionStore<T> {
         deserializeData(text),
       );
       if (isDamaged) {
-        await this.repairValue(text, value);
+        this.damagedText = text;
+        this.options.onDamaged(this.name);
       }
       this.state.setState(value, true);
     }
@@ -89,21 +92,15 @@ export class CollectionStore<T> {
     }
   }
 
-  /** Copies `damagedText` to a recovery key before `validValue` replaces it. */
-  private async repairValue(damagedText: string, validValue: T): Promise<void> {
-    const {storage, createUuid, onDamaged} = this.options;
-    await storage.setItem(
-      getStorageKey(`recovery.${this.name}.${createUuid()}`),
-      damagedText,
-    );
-    await this.writeValue(validValue);
-    onDamaged(this.name);
-  }
-
-  private writeValue(value: T): Promise<void> {
-    return this.options.storage.setItem(
-      getStorageKey(this.name),
-      serializeData(value),
-    );
+  private async writeValue(value: T): Promise<void> {
+    const {storage, createUuid} = this.options;
+    if (this.damagedText !== null) {
+      await storage.setItem(
+        getStorageKey(`recovery.${this.name}.${createUuid()}`),
+        this.damagedText,
+      );
+      this.damagedText = null;
+    }
+    await storage.setItem(getStorageKey(this.name), serializeData(value));
   }
 }

@@ -12,8 +12,8 @@ import {
   type CollectionValues,
 } from './collections';
 
-export interface StorageStatus {
-  /** Collections from which invalid records were set aside. */
+interface StorageStatus {
+  /** Collections that loaded without their invalid records, until the user has been told. */
   damagedNames: CollectionName[];
   /** Collections whose last write failed. */
   unsavedNames: CollectionName[];
@@ -63,6 +63,13 @@ export function createStores({storage, device}: Services): Stores {
     reminderPermission: createStore<PermissionStatus | null>(() => null),
     storageStatus,
   };
+}
+
+/** Replaces each damaged collection with its valid records, so that the next launch does not report it. */
+export async function repairCollections(stores: Stores): Promise<void> {
+  const {damagedNames} = stores.storageStatus.getState();
+  stores.storageStatus.setState({damagedNames: []});
+  await Promise.all(damagedNames.map(name => stores[name].saveValue()));
 }
 
 export async function retryFailedWrites(stores: Stores): Promise<void> {

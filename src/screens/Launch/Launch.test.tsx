@@ -4,11 +4,10 @@ import {
   readCollection,
 } from '../../../test/createFakeServices';
 import {submitSearch} from '../../../test/picker';
-import {pressButton, renderApp} from '../../../test/renderApp';
+import {pressButton, relaunchApp, renderApp} from '../../../test/renderApp';
+import {getHeading} from '../../../test/sessionActions';
 
-function getHeading(name) {
-  return screen.getByRole('heading', {name});
-}
+const TRUNCATED_TEXT = '{"version":1,"data":[{"id":';
 
 async function renderWithUnreadableKey() {
   const services = createFakeServices();
@@ -67,9 +66,40 @@ test('asks for an update when a later release stored the data', async () => {
 });
 
 test('names a damaged collection', async () => {
-  await renderWithStoredDrafts('{"version":1,"data":[{"id":');
+  await renderWithStoredDrafts(TRUNCATED_TEXT);
 
   expect(screen.getByText(/Please check: drafts\./)).toBeOnTheScreen();
+});
+
+test('names a damaged collection after a launch that failed', async () => {
+  const services = createFakeServices();
+  services.storage.items.set('errand.drafts', TRUNCATED_TEXT);
+  services.storage.failReads('errand.usage');
+  await renderApp(services);
+  services.storage.clearFaults();
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(/Please check: drafts\./)).toBeOnTheScreen();
+});
+
+test('opens beside a damaged collection when the storage is full', async () => {
+  const services = createFakeServices();
+  services.storage.items.set('errand.drafts', TRUNCATED_TEXT);
+  services.storage.failWrites();
+
+  await renderApp(services);
+
+  expect(screen.getByText(/Please check: drafts\./)).toBeOnTheScreen();
+});
+
+test('does not name a damaged collection again after OK', async () => {
+  const services = await renderWithStoredDrafts(TRUNCATED_TEXT);
+  await pressButton('OK');
+
+  await relaunchApp(services);
+
+  expect(screen.queryByText(/Please check/)).toBeNull();
 });
 
 test('reports a failed write', async () => {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {useServices} from '../../lib/services/ServicesContext';
-import {retryFailedWrites} from '../../lib/store/stores';
+import {repairCollections, retryFailedWrites} from '../../lib/store/stores';
 import {useStores} from '../../lib/store/StoresContext';
 
 export function StorageNotices(): ReactNode {
@@ -23,23 +23,25 @@ export function StorageNotices(): ReactNode {
 
 function DamagedDataNotice(): ReactNode {
   const {t} = useTranslation();
-  const {storageStatus} = useStores();
-  const damagedNames = useStore(storageStatus, status => status.damagedNames);
+  const stores = useStores();
+  const damagedNames = useStore(
+    stores.storageStatus,
+    status => status.damagedNames,
+  );
   if (damagedNames.length === 0) {
     return null;
   }
   const names = damagedNames
     .map(name => t(`launch.collections.${name}`))
     .join(', ');
-  const dismissNotice = (): void => storageStatus.setState({damagedNames: []});
   return (
     <ConfirmDialog
       title={t('launch.damaged.title')}
       message={t('launch.damaged.message', {names})}
       confirmLabel={t('launch.damaged.confirm')}
       cancelLabel={null}
-      onConfirm={dismissNotice}
-      onCancel={dismissNotice}
+      onConfirm={() => repairCollections(stores)}
+      onCancel={() => repairCollections(stores)}
     />
   );
 }
