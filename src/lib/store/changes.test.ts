@@ -5,11 +5,12 @@ import {
 } from '../../../test/builders';
 import {createFakeServices} from '../../../test/createFakeServices';
 import {addProtectedApp} from './addProtectedApp';
-import {applyPendingChange, submitChange} from './changes';
+import {applyDueChanges, submitChange} from './changes';
 import {loadStores} from './loadStores';
 
 const MORNING = new Date('2027-01-11T10:00:00Z');
 const EVENING = new Date('2027-01-11T20:00:00Z');
+const NEXT_MORNING = new Date('2027-01-12T10:00:00Z');
 
 function loadStrictStores(data = {}) {
   return loadStores(
@@ -28,12 +29,6 @@ function buildLimitChange(dailyLimitMin, recordId = 'youtube') {
 
 function buildRoutineChange(value) {
   return {kind: 'routine', recordId: 'routine-1', value};
-}
-
-function applyPendingChanges(stores) {
-  for (const change of stores.pendingChanges.getValue()) {
-    applyPendingChange(stores, change);
-  }
 }
 
 test('rounds the 24-hour delay up to a full minute', async () => {
@@ -69,7 +64,7 @@ test('a pending raise does not undo a newer reduction', async () => {
   submitChange(stores, buildLimitChange(60), MORNING);
   submitChange(stores, buildLimitChange(15), EVENING);
 
-  applyPendingChanges(stores);
+  applyDueChanges(stores, NEXT_MORNING);
 
   expect(stores.platforms.getValue()[0].dailyLimitMin).toBe(15);
 });
@@ -83,9 +78,23 @@ test('a pending deletion does not undo a newer, longer routine', async () => {
     EVENING,
   );
 
-  applyPendingChanges(stores);
+  applyDueChanges(stores, NEXT_MORNING);
 
   expect(stores.routines.getValue()).toMatchObject([{endTime: '13:00'}]);
+});
+
+test('a later change applies as soon as strict mode turns off', async () => {
+  const stores = await loadStrictStores();
+  submitChange(
+    stores,
+    {kind: 'strictMode', recordId: 'settings', value: false},
+    MORNING,
+  );
+  submitChange(stores, buildLimitChange(60), EVENING);
+
+  applyDueChanges(stores, NEXT_MORNING);
+
+  expect(stores.platforms.getValue()[0].dailyLimitMin).toBe(60);
 });
 
 test('a pending limit keeps a newer order and removal', async () => {
@@ -95,7 +104,7 @@ test('a pending limit keeps a newer order and removal', async () => {
     {...youtube, order: 5, enabled: false},
   ]);
 
-  applyPendingChanges(stores);
+  applyDueChanges(stores, NEXT_MORNING);
 
   expect(stores.platforms.getValue()).toMatchObject([
     {dailyLimitMin: 60, order: 5, enabled: false},
@@ -114,7 +123,7 @@ test('a pending app limit keeps a newer grace period', async () => {
     {...app, graceUntil: '2027-01-12T10:03:00.000Z'},
   ]);
 
-  applyPendingChanges(stores);
+  applyDueChanges(stores, NEXT_MORNING);
 
   expect(stores.protectedApps.getValue()).toMatchObject([
     {dailyLimitMin: 60, graceUntil: '2027-01-12T10:03:00.000Z'},
@@ -156,7 +165,7 @@ test('a pending routine edit keeps an app that was protected later', async () =>
   );
   addProtectedApp(stores, buildProtectedApp());
 
-  applyPendingChanges(stores);
+  applyDueChanges(stores, NEXT_MORNING);
 
   expect(stores.routines.getValue()).toMatchObject([
     {endTime: '11:00', protectedAppIds: ['com.instagram.android']},

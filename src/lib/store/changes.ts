@@ -3,6 +3,7 @@ import {getImmediateValue, isLoosening} from '../strictMode/immediateValue';
 import {
   deferChange,
   findPendingChange,
+  getDueChanges,
   removePendingChange,
 } from '../strictMode/pendingChanges';
 import {createAccessors} from './changeAccessors';
@@ -46,12 +47,24 @@ export function cancelPendingChange(stores: Stores, key: ChangeKey): void {
   );
 }
 
-/** Writes the record first: after an interruption, the next launch applies `change` again. */
-export function applyPendingChange<Kind extends ChangeKind>(
+/** Writes every record first: after an interruption, the next launch applies the changes again. */
+export function applyDueChanges(stores: Stores, now: Date): void {
+  const dueChanges = getDueChanges(
+    stores.pendingChanges.getValue(),
+    stores.settings.getValue().strictMode,
+    now,
+  );
+  for (const change of dueChanges) {
+    writeChange(stores, change);
+  }
+  for (const change of dueChanges) {
+    cancelPendingChange(stores, change);
+  }
+}
+
+function writeChange<Kind extends ChangeKind>(
   stores: Stores,
-  change: Change<Kind>,
+  {kind, recordId, value}: Change<Kind>,
 ): void {
-  const {writeValue} = createAccessors(stores)[change.kind];
-  writeValue(change.recordId, change.value);
-  cancelPendingChange(stores, change);
+  createAccessors(stores)[kind].writeValue(recordId, value);
 }

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {
   Change,
   ChangeKey,
@@ -7,7 +8,6 @@ import type {
 } from '../../types/pendingChange';
 import {isLoosening} from './immediateValue';
 
-const MINUTE_MS = 60_000;
 const LOOSENING_DELAY_MIN = 24 * 60;
 
 function hasKey(pending: PendingChange, {kind, recordId}: ChangeKey): boolean {
@@ -52,17 +52,20 @@ export function deferChange<Kind extends ChangeKind>(
 
 /** Rounds up to a full minute, so that the time shown to the user is exact. */
 function getDelayEnd(now: Date): Date {
-  const epochMinute = Math.ceil(now.getTime() / MINUTE_MS);
-  return new Date((epochMinute + LOOSENING_DELAY_MIN) * MINUTE_MS);
+  const epochMinute = Math.ceil(now.getTime() / millisecondsInMinute);
+  return new Date((epochMinute + LOOSENING_DELAY_MIN) * millisecondsInMinute);
 }
 
-/** Once strict mode is off, nothing waits. */
+/** Every change is due once strict mode is off, or is due to turn off. */
 export function getDueChanges(
   pendingChanges: readonly PendingChange[],
   isStrictMode: boolean,
   now: Date,
 ): PendingChange[] {
-  return pendingChanges.filter(
-    ({appliesAt}) => !isStrictMode || new Date(appliesAt) <= now,
+  const elapsedChanges = pendingChanges.filter(
+    ({appliesAt}) => new Date(appliesAt) <= now,
   );
+  const staysStrict =
+    isStrictMode && elapsedChanges.every(({kind}) => kind !== 'strictMode');
+  return staysStrict ? elapsedChanges : [...pendingChanges];
 }

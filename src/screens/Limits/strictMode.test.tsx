@@ -113,6 +113,21 @@ describe('a limit raised from 30 to 60 minutes', () => {
   });
 });
 
+test('applies both due changes when the app is killed after two writes', async () => {
+  const services = await openLimitsInStrictMode();
+  await saveYouTubeLimit('60 min');
+  await setSwitch('Deep work', false);
+  const interrupted = await relaunchApp(services, ONE_MINUTE_EARLIER);
+  interrupted.storage.stopPersistingAfter(2);
+  await advanceTime(60_000);
+
+  const relaunched = await relaunchApp(interrupted);
+
+  expect(readCollection(relaunched, 'routines')).toMatchObject([
+    {enabled: false},
+  ]);
+});
+
 test('defers switching a routine off', async () => {
   await openLimitsInStrictMode();
 
