@@ -23,6 +23,11 @@ export interface CheckInForm {
 
 export type CheckInFormError = 'timeNotInFuture' | 'noteTooLong';
 
+export interface CheckInFormResult {
+  checkIn: CheckIn | null;
+  errors: CheckInFormError[];
+}
+
 type Schedule = Pick<CheckIn, 'at' | 'repeat' | 'done' | 'doneThrough'>;
 
 export function createCheckInForm(
@@ -91,7 +96,7 @@ interface FormContext {
 export function parseCheckInForm(
   form: CheckInForm,
   {id, original, drafts, now}: FormContext,
-): {checkIn: CheckIn | null; errors: CheckInFormError[]} {
+): CheckInFormResult {
   const schedule =
     original && hasSameSchedule(form, toCheckInForm(original, now))
       ? original

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {buildCheckIn, buildDraft} from '../../../test/builders';
 import {
   createFakeServices,
@@ -82,6 +83,16 @@ test('refuses a time in the past', async () => {
     'That time has passed. Choose a later one.',
   );
   expect(readCollection(services, 'checkIns')).toEqual([]);
+});
+
+test('scrolls to the error when saving is refused', async () => {
+  await renderNewCheckIn();
+  await selectCheckInTime(9, 0);
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await pressButton('Save check-in');
+
+  expect(scrollTo).toHaveBeenCalledTimes(1);
 });
 
 test('names the limit of a note that is too long', async () => {

@@ -2,6 +2,7 @@ import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {DiscardGuard} from '../../components/DiscardGuard';
@@ -10,7 +11,10 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TextField} from '../../components/TextField';
+import {useFieldScroll} from '../../hooks/useFieldScroll';
+import type {CheckInFormError} from '../../lib/checkIns/checkInForm';
 import type {RouteProps} from '../../navigation/routes';
+import {GAP} from '../../styles/tokens';
 import {REPEATS} from '../../types/identifiers';
 import {MAX_CHECK_IN_COUNT, MAX_NOTE_LENGTH} from '../../types/inputLimits';
 import {DateTimeField} from './DateTimeField';
@@ -22,7 +26,9 @@ export function CheckInEditorScreen({
   route,
 }: RouteProps<'CheckInEditor'>): ReactNode {
   const {t} = useTranslation();
-  const editor = useCheckInEditor(route.params);
+  const {scrollRef, trackLayout, revealField} =
+    useFieldScroll<CheckInFormError>();
+  const editor = useCheckInEditor(route.params, revealField);
   const {original, form, errors, updateForm} = editor;
 
   const header = (
@@ -48,7 +54,7 @@ export function CheckInEditorScreen({
     />
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen scrollRef={scrollRef} header={header} footer={footer}>
       {editor.isAtLimit && (
         <Banner
           icon={faTriangleExclamation}
@@ -60,16 +66,18 @@ export function CheckInEditorScreen({
       {original && !editor.isRescheduled && (
         <OccurrenceBanner checkIn={original} onMarkDone={editor.markDone} />
       )}
-      <DateTimeField
-        date={form.date}
-        time={form.time}
-        error={
-          errors.includes('timeNotInFuture')
-            ? t('plan.checkIn.timeNotInFuture')
-            : null
-        }
-        onChange={updateForm}
-      />
+      <View onLayout={trackLayout('timeNotInFuture')} style={styles.field}>
+        <DateTimeField
+          date={form.date}
+          time={form.time}
+          error={
+            errors.includes('timeNotInFuture')
+              ? t('plan.checkIn.timeNotInFuture')
+              : null
+          }
+          onChange={updateForm}
+        />
+      </View>
       <SegmentedControl
         label={t('plan.checkIn.repeat')}
         options={REPEATS.map(value => ({
@@ -79,18 +87,20 @@ export function CheckInEditorScreen({
         value={form.repeat}
         onChange={repeat => updateForm({repeat})}
       />
-      <TextField
-        multiline
-        label={t('plan.checkIn.note')}
-        placeholder={t('plan.checkIn.notePlaceholder')}
-        value={form.note}
-        error={
-          errors.includes('noteTooLong')
-            ? t('common.tooLong', {max: MAX_NOTE_LENGTH})
-            : null
-        }
-        onChangeText={note => updateForm({note})}
-      />
+      <View onLayout={trackLayout('noteTooLong')}>
+        <TextField
+          multiline
+          label={t('plan.checkIn.note')}
+          placeholder={t('plan.checkIn.notePlaceholder')}
+          value={form.note}
+          error={
+            errors.includes('noteTooLong')
+              ? t('common.tooLong', {max: MAX_NOTE_LENGTH})
+              : null
+          }
+          onChangeText={note => updateForm({note})}
+        />
+      </View>
       <LinkedDraftField
         draftId={form.draftId}
         onChange={draftId => updateForm({draftId})}
@@ -102,3 +112,7 @@ export function CheckInEditorScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: {gap: GAP},
+});

@@ -12,6 +12,7 @@ import {
   toCheckInForm,
   type CheckInForm,
   type CheckInFormError,
+  type CheckInFormResult,
 } from '../../lib/checkIns/checkInForm';
 import {
   getCurrentOccurrence,
@@ -40,8 +41,10 @@ interface CheckInEditor {
   deleteCheckIn(): void;
 }
 
+/** `onRefused` receives the topmost error of an attempt to save. */
 export function useCheckInEditor(
   params: StackParamList['CheckInEditor'],
+  onRefused: (error: CheckInFormError) => void,
 ): CheckInEditor {
   const {t} = useTranslation();
   const {clock, device} = useServices();
@@ -63,10 +66,16 @@ export function useCheckInEditor(
   const [errors, setErrors] = useState<CheckInFormError[]>([]);
   const [isFinished, setIsFinished] = useState(false);
 
-  function validateForm(value: CheckInForm): CheckIn | null {
-    const now = clock.getNow();
-    const result = parseCheckInForm(value, {id, original, drafts, now});
+  function parseForm(value: CheckInForm): CheckInFormResult {
+    return parseCheckInForm(value, {id, original, drafts, now: clock.getNow()});
+  }
+
+  function validateForm(): CheckIn | null {
+    const result = parseForm(form);
     setErrors(result.errors);
+    if (result.errors[0]) {
+      onRefused(result.errors[0]);
+    }
     return result.checkIn;
   }
 
@@ -74,12 +83,12 @@ export function useCheckInEditor(
     const nextForm = {...form, ...changes};
     setForm(nextForm);
     if (errors.length > 0) {
-      validateForm(nextForm);
+      setErrors(parseForm(nextForm).errors);
     }
   }
 
   function submitForm(): void {
-    const checkIn = validateForm(form);
+    const checkIn = validateForm();
     if (checkIn && !isFinished) {
       saveCheckIn(checkIn);
       setIsFinished(true);
@@ -87,7 +96,7 @@ export function useCheckInEditor(
   }
 
   function markDone(): void {
-    const checkIn = validateForm(form);
+    const checkIn = validateForm();
     if (checkIn) {
       const occurrence = getCurrentOccurrence(checkIn, clock.getNow());
       stores.checkIns.updateValue(stored =>

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {buildRoutine} from '../../../test/builders';
 import {readCollection} from '../../../test/createFakeServices';
 import {openTab} from '../../../test/openTab';
@@ -146,6 +147,15 @@ describe('validation', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Choose an end time that differs from the start.',
     );
+  });
+
+  test('closes the keyboard, which can cover the error', async () => {
+    await openNewRoutine();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Save routine');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('reports every invalid field at once', async () => {

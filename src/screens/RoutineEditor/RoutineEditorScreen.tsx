@@ -13,6 +13,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
+import {useFieldScroll} from '../../hooks/useFieldScroll';
 import {useStrictModeActions} from '../../hooks/useStrictModeActions';
 import {useTargetOptions} from '../../hooks/useTargetOptions';
 import {validateRoutine} from '../../lib/routines/validateRoutine';
@@ -23,7 +24,6 @@ import {MAX_LABEL_LENGTH} from '../../types/inputLimits';
 import {ROUTINE_KINDS} from '../../types/routine';
 import {TargetField} from './TargetField';
 import {TimeRangeField} from './TimeRangeField';
-import {useFieldScroll} from './useFieldScroll';
 import {useRoutineForm} from './useRoutineForm';
 import {WeekdayField} from './WeekdayField';
 
@@ -45,7 +45,7 @@ export function RoutineEditorScreen({
   const targetOptions = useTargetOptions();
   const {initialRoutine, routine, hasChanges, updateFields} =
     useRoutineForm(routineId);
-  const {scrollRef, trackLayout, scrollToField} =
+  const {scrollRef, trackLayout, revealField} =
     useFieldScroll<ValidatedField>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -67,7 +67,7 @@ export function RoutineEditorScreen({
     const invalidField = VALIDATED_FIELDS.find(field => errors[field]);
     if (invalidField) {
       setIsSubmitted(true);
-      scrollToField(invalidField);
+      revealField(invalidField);
       return;
     }
     saveRoutine(trimmedRoutine);

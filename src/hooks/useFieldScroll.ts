@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState, type Ref} from 'react';
-import type {LayoutChangeEvent, ScrollView} from 'react-native';
+import {Keyboard, type LayoutChangeEvent, type ScrollView} from 'react-native';
 
 /** A taller field scrolls to its end, where its error message is. */
 const MAX_SHOWN_HEIGHT = 300;
@@ -8,8 +8,8 @@ interface FieldScroll<Field> {
   scrollRef: Ref<ScrollView>;
   /** Returns the `onLayout` handler of `field`, which is a direct child of the scroll view. */
   trackLayout(field: Field): (event: LayoutChangeEvent) => void;
-  /** Scrolls after the next render, so that a new error message is part of the content. */
-  scrollToField(field: Field): void;
+  /** Closes the keyboard, and scrolls after the next render, which adds the error message. */
+  revealField(field: Field): void;
 }
 
 export function useFieldScroll<Field>(): FieldScroll<Field> {
@@ -19,6 +19,7 @@ export function useFieldScroll<Field>(): FieldScroll<Field> {
 
   useEffect(() => {
     if (request) {
+      Keyboard.dismiss();
       scrollRef.current?.scrollTo({y: offsets.get(request.field)});
     }
   }, [offsets, request]);
@@ -29,6 +30,6 @@ export function useFieldScroll<Field>(): FieldScroll<Field> {
       const {y, height} = event.nativeEvent.layout;
       offsets.set(field, y + Math.max(0, height - MAX_SHOWN_HEIGHT));
     },
-    scrollToField: field => setRequest({field}),
+    revealField: field => setRequest({field}),
   };
 }
