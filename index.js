@@ -5,8 +5,10 @@ import {
 } from 'react-native-safe-area-context';
 import {App} from './src/App';
 import {createNativeServices} from './src/lib/native/createNativeServices';
+import {reloadOnTimeZoneChange} from './src/lib/native/reloadOnTimeZoneChange';
 
 const services = createNativeServices();
+reloadOnTimeZoneChange();
 
 function Root() {
   return (
