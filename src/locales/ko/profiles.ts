@@ -77,7 +77,7 @@ export const profiles: Translation<typeof en.profiles> = {
     newProfile: '새 프로필',
     heading: '{{platform}}에 로그인',
     explanation:
-      '다른 계정과 구분할 이름을 정해 주세요. 로그인은 이 휴대전화에서만 유지돼요.',
+      '다른 계정과 구분할 이름을 정해 주세요.\n로그인은 이 휴대전화에서만 유지돼요.',
     done: '‘{{label}}’ 프로필이 준비됐어요',
     confirm: {
       title: '로그인을 마쳤나요?',

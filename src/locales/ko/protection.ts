@@ -96,9 +96,8 @@ export const protection: Translation<typeof en.protection> = {
     continueDelayed: '{{duration}} 계속 사용({{seconds}}초 후)',
     secondsShort: '{{seconds}}초',
     routineActive:
-      '‘{{routine}}’ 진행 중이에요. {{name}} 앱은 {{time}}에 다시 열 수 있어요.',
-    limitReached:
-      '하루 한도를 다 썼어요. {{name}} 앱은 {{time}}에 다시 열 수 있어요.',
+      '‘{{routine}}’ 진행 중이에요.\n{{name}} 앱은 {{time}}에 열려요.',
+    limitReached: '하루 한도를 다 썼어요.\n{{name}} 앱은 {{time}}에 열려요.',
     alwaysPaused: '루틴에 따라 {{name}} 앱은 일주일 내내 쉬어요.',
     launchFailed:
       '{{name}} 앱이 열리지 않았어요. 설치되어 있는지 확인해 주세요. 시간은 차감되지 않았어요.',

@@ -73,7 +73,7 @@ export const profiles: Translation<typeof en.profiles> = {
     title: '登录',
     newProfile: '新账号',
     heading: '登录 {{platform}}',
-    explanation: '给这个账号起个名称，方便区分。登录状态只保存在这部手机上。',
+    explanation: '给这个账号起个名称，方便区分。\n登录状态只保存在这部手机上。',
     done: '“{{label}}”已就绪',
     confirm: {
       title: '登录完成了吗？',

@@ -9,7 +9,7 @@ export const session: Translation<typeof en.session> = {
   loading: '正在打开 {{platform}}…',
   continueSignedOut: '不登录，继续',
   stayHere: '留在这里',
-  offlineWithTimer: '请检查 Wi-Fi 或移动数据。计时仍在继续。',
+  offlineWithTimer: '请检查 Wi-Fi 或移动数据。\n计时仍在继续。',
   stillOffline: '仍未联网。连上后页面会立即恢复。',
   extendByMinutes_other: '延长 {{count}} 分钟',
   extendBySeconds_other: '延长 {{count}} 秒',
