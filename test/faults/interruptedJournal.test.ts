@@ -48,6 +48,26 @@ test('an interrupted wipe still clears the containers', async () => {
   expect(webContainers.clearedContainerIds).toEqual(['container-1']);
 });
 
+test('a wipe clears shared cookies that belong to no profile', async () => {
+  const services = createServicesWithItems(VERSION_1_ITEMS);
+  services.webContainers.setIsolationSupported(false);
+  services.webContainers.setCookie('abandoned-sign-in', 'account', 'mira');
+
+  await writeJournal(services, {kind: 'wipe', containerIds: []});
+  await replayJournal(services);
+
+  expect(services.webContainers.state.cookies).toEqual({});
+});
+
+test('an import with an item that cannot be read back changes nothing', async () => {
+  const services = createServicesWithItems(VERSION_1_ITEMS);
+  services.storage.failReads('errand.usage.staged');
+
+  await expect(writeJournal(services, IMPORT_ENTRY)).rejects.toThrow();
+
+  expect(services.storage.getSnapshot()).toEqual(VERSION_1_ITEMS);
+});
+
 test('an import that is killed after any write applies all or nothing', async () => {
   const results = await getItemsAfterEachKill(IMPORT_ENTRY);
 

@@ -22,6 +22,7 @@ import {evaluateNavigation} from '../blocking/evaluateNavigation';
 import {createNavigationPolicy} from '../blocking/navigationPolicy';
 import {bundledConfig as config} from '../config/bundledConfig';
 import {COLLECTIONS} from '../store/collections';
+import {serializeCollections} from '../store/storageFormat';
 import {getDayKey} from '../time/dayKey';
 import {getUsageDay} from '../usage/usage';
 import {BackupError} from './backupError';
@@ -183,4 +184,12 @@ test('an export of the largest permitted data imports again', async () => {
   const backup = await readBackupFile(file, config);
 
   expect(mergeBackup(buildBackupData(), backup.data, NOW)).toEqual(data);
+});
+
+test('each collection of the largest permitted data fits the 2 MB that Android can read', () => {
+  const texts = Object.values(serializeCollections(buildLargestData()));
+
+  const maxBytes = Math.max(...texts.map(text => Buffer.byteLength(text)));
+
+  expect(maxBytes).toBeLessThan(2_000_000);
 });

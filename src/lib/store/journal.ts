@@ -19,21 +19,26 @@ const storedEntrySchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('import'), keys: z.array(z.string())}),
 ]);
 
+/** Rejects, with nothing changed, when `entry` cannot be stored. */
 export async function writeJournal(
-  {storage}: Services,
+  services: Services,
   entry: JournalEntry,
 ): Promise<void> {
+  const {storage} = services;
   if (entry.kind === 'wipe') {
     await storage.setItem(JOURNAL_KEY, serializeData(entry));
     return;
   }
-  for (const [key, value] of Object.entries(entry.items)) {
-    await storage.setItem(key + STAGING_SUFFIX, value);
+  try {
+    await stageItems(services, entry.items);
+    await storage.setItem(
+      JOURNAL_KEY,
+      serializeData({kind: 'import', keys: Object.keys(entry.items)}),
+    );
+  } catch (error) {
+    await removeStagedItems(services);
+    throw error;
   }
-  await storage.setItem(
-    JOURNAL_KEY,
-    serializeData({kind: 'import', keys: Object.keys(entry.items)}),
-  );
 }
 
 /** Call only while no store is open. */
@@ -52,7 +57,22 @@ export async function replayJournal(services: Services): Promise<void> {
     await storage.removeItem(JOURNAL_KEY);
   }
   // Includes the items of an import that was never committed.
-  await removeItems(services, key => key.endsWith(STAGING_SUFFIX));
+  await removeStagedItems(services);
+}
+
+async function stageItems(
+  {storage}: Services,
+  items: Record<string, string>,
+): Promise<void> {
+  for (const [key, value] of Object.entries(items)) {
+    await storage.setItem(key + STAGING_SUFFIX, value);
+    // Android stores an oversized value but rejects its read, which would fail every later launch.
+    await storage.getItem(key + STAGING_SUFFIX);
+  }
+}
+
+function removeStagedItems(services: Services): Promise<void> {
+  return removeItems(services, key => key.endsWith(STAGING_SUFFIX));
 }
 
 async function copyStagedItems(
@@ -71,11 +91,15 @@ async function wipeDevice(
   services: Services,
   containerIds: readonly string[],
 ): Promise<void> {
-  const {appProtection, reminders, webContainers} = services;
+  const {appProtection, device, reminders, webContainers} = services;
   await appProtection?.setProtectedPackages([]);
   appProtection?.disableService();
   await reminders.cancelAll();
-  await Promise.all(containerIds.map(id => webContainers.clearContainer(id)));
+  // Without isolation any id clears the shared cookies, which can exist although containerIds is empty.
+  const clearedIds = webContainers.isIsolationSupported()
+    ? containerIds
+    : [device.createUuid()];
+  await Promise.all(clearedIds.map(id => webContainers.clearContainer(id)));
   await removeItems(services, key => key !== JOURNAL_KEY);
 }
 
