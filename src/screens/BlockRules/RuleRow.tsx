@@ -7,6 +7,7 @@ import {ListRow} from '../../components/ListRow';
 import {PendingChangeRow} from '../../components/PendingChangeNotice';
 import {Switch} from '../../components/Switch';
 import {useIsPro} from '../../hooks/useIsPro';
+import {usePendingChange} from '../../hooks/usePendingChange';
 import {useStrictModeActions} from '../../hooks/useStrictModeActions';
 import {RULE_ICONS} from '../../styles/ruleIcons';
 import type {CustomRule} from '../../types/customRule';
@@ -21,6 +22,7 @@ export const RuleRow = memo(function CustomRuleRow({
   const {saveCustomRule} = useStrictModeActions();
   const isPro = useIsPro();
   const {id, platformId, kind, pattern} = rule;
+  const pending = usePendingChange({kind: 'customRule', recordId: id});
 
   function openRule(): void {
     if (isPro) {
@@ -50,7 +52,9 @@ export const RuleRow = memo(function CustomRuleRow({
             <Switch
               label={t('rules.toggle', {pattern})}
               value={rule.enabled}
-              onChange={enabled => saveCustomRule({...rule, enabled})}
+              onChange={enabled =>
+                saveCustomRule({...(pending?.value ?? rule), enabled})
+              }
             />
           )
         }

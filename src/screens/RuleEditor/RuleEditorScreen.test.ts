@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {
   buildCustomRule,
   buildEntitlement,
@@ -8,7 +9,12 @@ import {
   createFakeServices,
   readCollection,
 } from '../../../test/createFakeServices';
-import {enterText, pressButton, pressControl} from '../../../test/renderApp';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  setSwitch,
+} from '../../../test/renderApp';
 import {renderSettingsRow} from '../../../test/renderSettingsRow';
 import {createRange} from '../../lib/arrays';
 
@@ -120,6 +126,15 @@ describe('a new rule', () => {
     );
   });
 
+  test('closes the keyboard, which can cover the error', async () => {
+    await renderNewRule();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await savePath('/results');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
   test('asks before typed text is discarded', async () => {
     await renderNewRule();
     await enterText('Link or path', '/feed/history');
@@ -164,5 +179,35 @@ describe('an existing rule', () => {
     await pressButton('Delete rule');
 
     expect(readPatterns(services)).toEqual(['/feed/history']);
+  });
+});
+
+describe('a pattern that strict mode deferred', () => {
+  async function renderDeferredPattern() {
+    const services = await renderExistingRule({
+      settings: buildSettings({strictMode: true}),
+    });
+    await savePath('/playlist');
+    return services;
+  }
+
+  test('is in the editor when it opens again', async () => {
+    await renderDeferredPattern();
+
+    await pressButton(/^\/feed\/history/);
+
+    expect(screen.getByLabelText('Link or path')).toHaveDisplayValue(
+      '/playlist',
+    );
+  });
+
+  test('is kept when the rule is switched off', async () => {
+    const services = await renderDeferredPattern();
+
+    await setSwitch('Rule /feed/history', false);
+
+    expect(readCollection(services, 'pendingChanges')).toMatchObject([
+      {value: {pattern: '/playlist', enabled: false}},
+    ]);
   });
 });

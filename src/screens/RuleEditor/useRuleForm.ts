@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useShowSnackbar} from '../../components/Snackbar';
+import {usePendingChange} from '../../hooks/usePendingChange';
 import {useStrictModeActions} from '../../hooks/useStrictModeActions';
 import {
   parseCustomRule,
@@ -12,7 +14,7 @@ import type {CustomRule} from '../../types/customRule';
 import type {PlatformId} from '../../types/identifiers';
 
 interface RuleForm {
-  /** The rule as it was when the editor opened. */
+  /** The rule before the edits and before its pending change. */
   initialRule: CustomRule;
   kind: CustomRule['kind'];
   text: string;
@@ -35,9 +37,10 @@ export function useRuleForm(platformId: PlatformId, ruleId?: string): RuleForm {
   const {saveCustomRule, deleteCustomRule} = useStrictModeActions();
   const config = useConfig();
   const rules = useCollection('customRules');
-  const [initialRule] = useState<CustomRule>(
+  const storedRule = rules.find(({id}) => id === ruleId);
+  const [ruleOnMount] = useState<CustomRule>(
     () =>
-      rules.find(({id}) => id === ruleId) ?? {
+      storedRule ?? {
         id: device.createUuid(),
         platformId,
         kind: 'pathPrefix',
@@ -45,15 +48,27 @@ export function useRuleForm(platformId: PlatformId, ruleId?: string): RuleForm {
         enabled: true,
       },
   );
-  const [kind, setKind] = useState(initialRule.kind);
-  const [text, setText] = useState(initialRule.pattern);
+  const initialRule = storedRule ?? ruleOnMount;
+  const pending = usePendingChange({
+    kind: 'customRule',
+    recordId: initialRule.id,
+  });
+  const [editedKind, setKind] = useState<CustomRule['kind']>();
+  const [editedText, setText] = useState<string>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
+
+  // Editing continues from a pending change, so that saving does not cancel it.
+  const savedRule = pending?.value ?? initialRule;
+  const kind = editedKind ?? savedRule.kind;
+  const text = editedText ?? savedRule.pattern;
   const otherRules = rules.filter(({id}) => id !== initialRule.id);
   const result = parseCustomRule({config, platformId, kind, text, otherRules});
   const pattern = 'pattern' in result ? result.pattern : null;
 
   function saveRule(): void {
+    // On a small phone the keyboard would cover an error message.
+    Keyboard.dismiss();
     setIsSubmitted(true);
     if (pattern === null || isFinished) {
       return;
@@ -87,8 +102,8 @@ export function useRuleForm(platformId: PlatformId, ruleId?: string): RuleForm {
     pattern,
     error: isSubmitted && 'error' in result ? result.error : null,
     hasChanges:
-      text.trim() !== initialRule.pattern ||
-      (text !== '' && kind !== initialRule.kind),
+      text.trim() !== savedRule.pattern ||
+      (text !== '' && kind !== savedRule.kind),
     isFinished,
     setKind,
     setText,
