@@ -80,6 +80,11 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  statusBar: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  status: {flex: 1},
+  statusBar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  status: {flexGrow: 1},
 });

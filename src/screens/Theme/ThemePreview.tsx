@@ -11,7 +11,7 @@ import {ProgressRing} from '../../components/ProgressRing';
 import {Text} from '../../components/Text';
 import {PURPOSE_ICONS} from '../../styles/purposeIcons';
 import type {Theme} from '../../styles/theme';
-import {GAP, RADIUS} from '../../styles/tokens';
+import {COMPACT_FONT_SCALE, GAP, RADIUS} from '../../styles/tokens';
 
 const SAMPLE_PROGRESS = 0.7;
 
@@ -41,7 +41,9 @@ export function ThemePreview({theme}: {theme: Theme}): ReactNode {
         <Card style={styles.row}>
           <IconTile icon={PURPOSE_ICONS.search} />
           <View style={[styles.text, styles.progress]}>
-            <Text variant="rowTitle">{t('common.purposes.search')}</Text>
+            <Text variant="rowTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {t('common.purposes.search')}
+            </Text>
             <ProgressBar progress={SAMPLE_PROGRESS} />
           </View>
           <PillLabel label={t('theme.sample.action')} />
