@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import type {CollectionValues} from '../src/lib/store/collections';
 import {buildEntitlement, buildProfile} from './builders';
 import {createFakeServices, type FakeServices} from './createFakeServices';
+import {submitSearch} from './picker';
 import {
   enterText,
   pressButton,
@@ -9,6 +10,7 @@ import {
   renderApp,
   runAction,
 } from './renderApp';
+import {renderSettingsRow} from './renderSettingsRow';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60_000;
@@ -23,8 +25,7 @@ export const INSTAGRAM_HOME_URL = 'https://www.instagram.com/';
 /** Starts from Home, and searches for "pottery". */
 export async function startSearch(platformName = 'YouTube'): Promise<void> {
   await pressButton(new RegExp(`^${platformName}`));
-  await enterText('Search or paste a link', 'pottery');
-  await pressButton(/^Search for up to/);
+  await submitSearch('pottery');
 }
 
 /** Launches the app and starts a YouTube search on RESULTS_URL. */
@@ -54,13 +55,8 @@ export async function renderMessagesSession(
   return services;
 }
 
-export async function renderProfiles(
-  services: FakeServices = createFakeServices(),
-): Promise<FakeServices> {
-  await renderApp(services);
-  await pressControl('tab', 'Settings');
-  await pressButton(/^Profiles/);
-  return services;
+export function renderProfiles(services?: FakeServices): Promise<FakeServices> {
+  return renderSettingsRow(/^Profiles/, services);
 }
 
 /** Starts from Profiles, and stops on the platform's sign-in page. */

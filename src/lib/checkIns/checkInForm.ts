@@ -3,12 +3,8 @@ import {checkInSchema, type CheckIn} from '../../types/checkIn';
 import type {Draft} from '../../types/draft';
 import type {Repeat} from '../../types/identifiers';
 import {getDayKey} from '../time/dayKey';
-import {setWallTime} from '../time/wallTime';
-import {
-  getCurrentOccurrence,
-  getWallTime,
-  listOccurrenceTimes,
-} from './occurrences';
+import {getWallTime, setWallTime} from '../time/wallTime';
+import {getCurrentOccurrence, listOccurrenceTimes} from './occurrences';
 import {getDefaultCheckInTime} from './presets';
 
 export interface CheckInForm {

@@ -1,6 +1,5 @@
 import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {lightFormat} from 'date-fns/lightFormat';
 import {max} from 'date-fns/max';
 import {startOfDay} from 'date-fns/startOfDay';
 import {subMilliseconds} from 'date-fns/subMilliseconds';
@@ -93,9 +92,4 @@ export function setOccurrenceDone(
 
 export function compareByTime(first: {at: Date}, second: {at: Date}): number {
   return first.at.getTime() - second.at.getTime();
-}
-
-/** Returns HH:mm. */
-export function getWallTime(date: Date): string {
-  return lightFormat(date, 'HH:mm');
 }

@@ -1,12 +1,8 @@
 import {subDays} from 'date-fns/subDays';
 import type {CheckIn} from '../../types/checkIn';
 import type {Repeat} from '../../types/identifiers';
-import {
-  compareByTime,
-  getWallTime,
-  INTERVAL_DAYS,
-  listPendingTimes,
-} from './occurrences';
+import {getWallTime} from '../time/wallTime';
+import {compareByTime, INTERVAL_DAYS, listPendingTimes} from './occurrences';
 
 /** iOS silently drops pending notifications beyond this count. */
 const MAX_REMINDER_COUNT = 64;

@@ -1,10 +1,7 @@
 import {draftSchema, type Draft} from '../../types/draft';
-import {PLATFORM_IDS, type PlatformId} from '../../types/identifiers';
 import {MAX_DRAFT_COUNT} from '../../types/inputLimits';
-import type {Platform} from '../../types/platform';
 import {upsertById} from '../arrays';
 import {matchesQuery} from '../matchesQuery';
-import {getEnabledPlatforms} from '../platforms/platforms';
 
 const MAX_TITLE_LENGTH = 12;
 
@@ -69,15 +66,4 @@ export function getDraftTitle(draft: Draft): string {
 
 export function searchDrafts(drafts: readonly Draft[], query: string): Draft[] {
   return sortDrafts(drafts.filter(({text}) => matchesQuery(text, query)));
-}
-
-/** Lists every platform: `taggedId` first, then those on Home. */
-export function listPlatformChoices(
-  platforms: readonly Platform[],
-  taggedId: PlatformId | null,
-): PlatformId[] {
-  const enabledIds = getEnabledPlatforms(platforms).map(({id}) => id);
-  return [...new Set([taggedId, ...enabledIds, ...PLATFORM_IDS])].filter(
-    id => id !== null,
-  );
 }

@@ -2,7 +2,7 @@ import {differenceInSeconds} from 'date-fns/differenceInSeconds';
 import type {Purpose} from '../../types/identifiers';
 import type {Access} from './access';
 
-export const OVER_LIMIT_SESSION_SECONDS = 2 * 60;
+const OVER_LIMIT_SESSION_SECONDS = 2 * 60;
 const MAX_EXTENSION_SECONDS = 5 * 60;
 export const MAX_GRACE_SECONDS = 5 * 60;
 

@@ -1,17 +1,15 @@
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import type {Routine} from '../../types/routine';
 import {
   countMinutesBetween,
   countMinutesUntilEnd,
   getMinuteOfWeek,
   getWeeklyWindows,
-  MINUTES_PER_DAY,
   type TimeWindow,
 } from './windows';
 
-const MINUTE_MS = 60_000;
-
 /** Schedules repeat weekly, but a daylight saving change can skip one occurrence. */
-const SEARCH_RANGE_MS = 15 * MINUTES_PER_DAY * MINUTE_MS;
+const SEARCH_RANGE_MS = 15 * millisecondsInDay;
 
 function getEnabledWindows(routines: readonly Routine[]): TimeWindow[] {
   return routines.filter(({enabled}) => enabled).flatMap(getWeeklyWindows);
@@ -94,8 +92,8 @@ function findInstant(
  * where the UTC offset changes, so only a one-minute step crosses that point.
  */
 function skipMinutes(from: Date, minuteCount: number): Date {
-  const epochMinute = Math.floor(from.getTime() / MINUTE_MS);
-  const to = new Date((epochMinute + minuteCount) * MINUTE_MS);
+  const epochMinute = Math.floor(from.getTime() / millisecondsInMinute);
+  const to = new Date((epochMinute + minuteCount) * millisecondsInMinute);
   return minuteCount > 1 && to.getTimezoneOffset() !== from.getTimezoneOffset()
     ? skipMinutes(from, Math.floor(minuteCount / 2))
     : to;

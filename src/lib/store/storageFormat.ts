@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type {CollectionValues} from './collections';
 
 /** Raise it together with a migration whenever a stored schema changes incompatibly. */
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 const envelopeSchema = z.object({
   version: z.int().min(1),

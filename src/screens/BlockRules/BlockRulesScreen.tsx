@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {ListGroupItem} from '../../components/ListGroupItem';
+import {PlatformChips} from '../../components/PlatformChips';
 import {Screen, SCREEN_CONTENT_STYLE} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -12,11 +13,10 @@ import {getPlatformConfig} from '../../lib/config/appConfig';
 import {getEnabledPlatforms} from '../../lib/platforms/platforms';
 import {useCollection, useConfig} from '../../lib/store/StoresContext';
 import type {RouteProps} from '../../navigation/routes';
-import {GAP} from '../../styles/tokens';
+import {GAP, SCREEN_PADDING} from '../../styles/tokens';
 import {PLATFORM_IDS} from '../../types/identifiers';
 import {BuiltInRules} from './BuiltInRules';
 import {NoRulesCard} from './NoRulesCard';
-import {PlatformTabs} from './PlatformTabs';
 import {RuleRow} from './RuleRow';
 
 export function BlockRulesScreen({
@@ -24,11 +24,9 @@ export function BlockRulesScreen({
 }: RouteProps<'BlockRules'>): ReactNode {
   const {t} = useTranslation();
   const isPro = useIsPro();
-  const enabledIds = getEnabledPlatforms(useCollection('platforms')).map(
-    ({id}) => id,
-  );
+  const [firstPlatform] = getEnabledPlatforms(useCollection('platforms'));
   const [platformId, setPlatformId] = useState(
-    enabledIds[0] ?? PLATFORM_IDS[0],
+    firstPlatform?.id ?? PLATFORM_IDS[0],
   );
   const platform = getPlatformConfig(useConfig(), platformId);
   const allRules = useCollection('customRules');
@@ -67,11 +65,16 @@ export function BlockRulesScreen({
     <Screen
       scrolls={false}
       header={<ScreenHeader title={t('rules.title')} exit="back" />}>
-      <PlatformTabs
-        platformIds={[...new Set([...enabledIds, ...PLATFORM_IDS])]}
-        value={platformId}
-        onChange={setPlatformId}
-      />
+      <View
+        role="radiogroup"
+        aria-label={t('rules.platform')}
+        style={styles.platforms}>
+        <PlatformChips
+          role="radio"
+          selectedId={platformId}
+          onPress={setPlatformId}
+        />
+      </View>
       <FlatList
         key={platformId}
         data={rules}
@@ -91,6 +94,7 @@ export function BlockRulesScreen({
 }
 
 const styles = StyleSheet.create({
+  platforms: {paddingHorizontal: SCREEN_PADDING, paddingBottom: 8},
   list: {gap: 0},
   listHeader: {gap: GAP, marginBottom: GAP},
   listFooter: {gap: GAP, marginTop: GAP},

@@ -6,6 +6,7 @@ import {Banner} from '../../components/Banner';
 import {DiscardGuard} from '../../components/DiscardGuard';
 import {FieldError} from '../../components/FieldError';
 import {IconButton} from '../../components/IconButton';
+import {PlatformChips} from '../../components/PlatformChips';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useShowSnackbar} from '../../components/Snackbar';
@@ -15,11 +16,11 @@ import {useServices} from '../../lib/services/ServicesContext';
 import {deleteDraft} from '../../lib/store/deleteDraft';
 import {useCollection, useStores} from '../../lib/store/StoresContext';
 import type {RouteProps} from '../../navigation/routes';
+import type {PlatformId} from '../../types/identifiers';
 import {MAX_DRAFT_COUNT, MAX_DRAFT_LENGTH} from '../../types/inputLimits';
 import {CaptionField} from './CaptionField';
 import {CopyShareButtons} from './CopyShareButtons';
 import {OpenOfficialAppButton} from './OpenOfficialAppButton';
-import {PlatformTags} from './PlatformTags';
 import {useDraftAutosave} from './useDraftAutosave';
 
 export function DraftEditorScreen({
@@ -35,6 +36,12 @@ export function DraftEditorScreen({
   const {storedDraft, content, error, status, updateContent, flushEdit} =
     useDraftAutosave(id);
   const hasText = content.text.trim() !== '';
+
+  function togglePlatform(platformId: PlatformId): void {
+    updateContent({
+      platformId: platformId === content.platformId ? null : platformId,
+    });
+  }
 
   function handleDelete(): void {
     // Undo then restores the latest text.
@@ -74,9 +81,10 @@ export function DraftEditorScreen({
           message={t('plan.draft.limitMessage')}
         />
       )}
-      <PlatformTags
+      <PlatformChips
+        role="checkbox"
         selectedId={content.platformId}
-        onChange={platformId => updateContent({platformId})}
+        onPress={togglePlatform}
       />
       <CaptionField
         text={content.text}

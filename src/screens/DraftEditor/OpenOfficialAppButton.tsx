@@ -7,7 +7,8 @@ import {Sheet} from '../../components/Sheet';
 import {useShowSnackbar} from '../../components/Snackbar';
 import {useProtectionState} from '../../hooks/useProtectionState';
 import {getPlatformConfig} from '../../lib/config/appConfig';
-import {listPlatformChoices, type DraftContent} from '../../lib/drafts/drafts';
+import type {DraftContent} from '../../lib/drafts/drafts';
+import {listPlatformChoices} from '../../lib/platforms/platformChoices';
 import {useServices} from '../../lib/services/ServicesContext';
 import {findInterceptedApp} from '../../lib/store/protection';
 import {
@@ -80,7 +81,7 @@ export function OpenOfficialAppButton({
           title={t('plan.draft.chooseApp')}
           onDismiss={() => setIsChoosingPlatform(false)}>
           <PlatformGrid
-            platformIds={listPlatformChoices(platforms, null)}
+            platformIds={listPlatformChoices(platforms)}
             onPress={copyAndOpenApp}
           />
           <Button

@@ -3,10 +3,10 @@ import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {Banner} from '../../components/Banner';
 import {useIsForeground} from '../../hooks/useIsForeground';
 import {useServices} from '../../lib/services/ServicesContext';
 import {useStores} from '../../lib/store/StoresContext';
-import {Banner} from '../../components/Banner';
 
 /** Renders nothing while reminders can arrive on time. */
 export function ReminderWarning(): ReactNode {
