@@ -30,10 +30,14 @@ const INTERNAL_PROPERTY_NAMES = [
 ];
 
 /** Returns top-level statements, which pageScript.ts wraps in a function. */
-async function compileEntryPoint(fileName: string): Promise<string> {
+async function compileEntryPoint(
+  fileName: string,
+  define: Record<string, string> = {},
+): Promise<string> {
   const {outputFiles} = await build({
     entryPoints: [path.join(BLOCKING_DIRECTORY, 'page', fileName)],
     bundle: true,
+    define,
     format: 'esm',
     minify: true,
     mangleProps: new RegExp(`^(${INTERNAL_PROPERTY_NAMES.join('|')})$`),
@@ -45,14 +49,22 @@ async function compileEntryPoint(fileName: string): Promise<string> {
 
 /** Hermes keeps no function source, so the app ships page code as strings. */
 export async function generatePageScript(): Promise<void> {
-  const guardCode = await compileEntryPoint('guardPage.ts');
-  const pauseCode = await compileEntryPoint('pausePage.ts');
+  const codeByName = {
+    GUARD_PAGE_CODE: await compileEntryPoint('guardPage.ts', {
+      HAS_PAGER: 'false',
+    }),
+    GUARD_PAGE_WITH_PAGER_CODE: await compileEntryPoint('guardPage.ts', {
+      HAS_PAGER: 'true',
+    }),
+    PAUSE_PAGE_CODE: await compileEntryPoint('pausePage.ts'),
+  };
   await writeFile(
     path.join(BLOCKING_DIRECTORY, 'pageCode.generated.ts'),
     [
       '// Generated from page/ by `npm run generate`. Do not edit.',
-      `export const GUARD_PAGE_CODE = ${JSON.stringify(guardCode)};`,
-      `export const PAUSE_PAGE_CODE = ${JSON.stringify(pauseCode)};`,
+      ...Object.entries(codeByName).map(
+        ([name, code]) => `export const ${name} = ${JSON.stringify(code)};`,
+      ),
       '',
     ].join('\n'),
   );

@@ -169,6 +169,23 @@ test('a feed loaded at the end of sign-in is not reported as an attempt', async 
   await expect.poll(() => reports).toEqual(['signInExit']);
 });
 
+test('a TikTok redirector on a wildcard host is not reported as the feed', async ({
+  page,
+}) => {
+  const reports = await injectPageScript(page, 'tiktok');
+  await serveHtml(
+    page,
+    'https://www.tiktok.com/@mira',
+    '<a href="https://www.tiktokv.eu/?redirect_url=a" onclick="return false">Tile</a>',
+  );
+  await page.goto('https://www.tiktok.com/@mira');
+
+  await page.getByText('Tile').click();
+  await waitForFrames(page);
+
+  expect(reports).toEqual([]);
+});
+
 test('a confined Messages session reports any other page', async ({page}) => {
   const reports = await injectPageScript(page, 'instagram', {
     purpose: 'messages',

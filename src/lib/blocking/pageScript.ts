@@ -1,7 +1,11 @@
 import type {NavigationPolicy} from './navigationPolicy';
 import type {PageRules} from './pageRules';
-import {GUARD_PAGE_CODE, PAUSE_PAGE_CODE} from './pageCode.generated';
-import {getRouteLists} from './platformRoutes';
+import {
+  GUARD_PAGE_CODE,
+  GUARD_PAGE_WITH_PAGER_CODE,
+  PAUSE_PAGE_CODE,
+} from './pageCode.generated';
+import {getPageRouteLists} from './platformRoutes';
 
 // Each script ends in `true` because iOS reports an error for a result that it
 // cannot serialize.
@@ -11,7 +15,10 @@ export const PAUSE_MEDIA_SCRIPT = `(()=>{${PAUSE_PAGE_CODE}})();true;`;
 
 /** Returns the document-start script, whose source is page/guardPage.ts. */
 export function buildPageScript(policy: NavigationPolicy): string {
-  return `(PAGE_RULES=>{${GUARD_PAGE_CODE}})(${serializeLiteral(buildPageRules(policy))});true;`;
+  const {routes, pager} = policy.platform;
+  const hasPager = routes.singleVideo.length > 0 || pager.routes.length > 0;
+  const code = hasPager ? GUARD_PAGE_WITH_PAGER_CODE : GUARD_PAGE_CODE;
+  return `(PAGE_RULES=>{${code}})(${serializeLiteral(buildPageRules(policy))});true;`;
 }
 
 export function buildLoadUrlScript(url: string): string {
@@ -27,7 +34,7 @@ function buildPageRules({
   const {domains, hidingRules, pager, noAutoplayRoutes} = platform;
   return {
     domains,
-    routeLists: getRouteLists(platform),
+    routeLists: getPageRouteLists(platform),
     restrictions,
     initialState,
     selectors: hidingRules

@@ -19,10 +19,24 @@ const ROUTE_KINDS_BY_PRECEDENCE: RouteKind[] = [
 
 const routeTableCache = new WeakMap<PlatformConfig, RouteTable>();
 
-export function getRouteLists({routes}: PlatformConfig): RouteLists {
-  return ROUTE_KINDS_BY_PRECEDENCE.filter(kind => routes[kind].length > 0).map(
-    kind => [kind, routes[kind]],
+function getRouteLists({routes}: PlatformConfig): RouteLists {
+  return ROUTE_KINDS_BY_PRECEDENCE.map(kind => [kind, routes[kind]]);
+}
+
+/** Omits the patterns of other sites: the page script leaves their URLs to the app. */
+export function getPageRouteLists(platform: PlatformConfig): RouteLists {
+  const routeLists: RouteLists = getRouteLists(platform).map(
+    ([kind, patterns]) => [
+      kind,
+      patterns.filter(pattern => isPatternInDomains(pattern, platform.domains)),
+    ],
   );
+  return routeLists.filter(([, patterns]) => patterns.length > 0);
+}
+
+function isPatternInDomains(pattern: string, domains: string[]): boolean {
+  const host = pattern.slice(0, pattern.indexOf('/')).replace(/\.\*$/, '.com');
+  return host === '' || isHostInDomains(host, domains);
 }
 
 export function getRouteTable(platform: PlatformConfig): RouteTable {

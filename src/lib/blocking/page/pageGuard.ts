@@ -12,6 +12,9 @@ import type {PagerScope} from './pagerGuard';
 import {matchRoutes, resolveUrl} from './pageUrl';
 import {loadState, saveState} from './stateStorage';
 
+/** Defined at compile time, so that a platform without a pager gets none of its code. */
+declare const HAS_PAGER: boolean;
+
 interface WebViewWindow {
   ReactNativeWebView?: {postMessage(data: string): void};
 }
@@ -31,9 +34,11 @@ export interface PageGuard {
 export function createPageGuard(rules: PageRules): PageGuard {
   const routeTable = compileRouteTable(rules.domains, rules.routeLists);
   const sheet = installHidingSheet();
-  const setPagerScope = createPagerGuard(rules.pager.selectors, () =>
-    hideDocument({action: 'block', reason: 'shortVideo'}),
-  );
+  const setPagerScope = HAS_PAGER
+    ? createPagerGuard(rules.pager.selectors, () =>
+        hideDocument({action: 'block', reason: 'shortVideo'}),
+      )
+    : null;
   let state = rules.initialState;
   let checkedUrl = '';
   let isHidden = false;
@@ -75,7 +80,7 @@ export function createPageGuard(rules: PageRules): PageGuard {
     isHidden = false;
     const appliesRules = decision && !isSignInKind(decision.routeKind);
     sheet.setSelectors(appliesRules ? getCurrentSelectors(rules) : []);
-    setPagerScope(appliesRules ? getPagerScope(decision, rules) : 'none');
+    setPagerScope?.(appliesRules ? getPagerScope(decision, rules) : 'none');
   }
 
   function checkLocation(): void {
