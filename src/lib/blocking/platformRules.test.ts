@@ -57,6 +57,69 @@ test.each(PLATFORM_IDS)(
   },
 );
 
+// Any other route closes the sign-in browser and stores the profile as signed in.
+test.each([
+  ['facebook', 'https://m.facebook.com/auth_platform/afad/?apc=a'],
+  ['facebook', 'https://m.facebook.com/two_factor/remember_browser/'],
+  ['facebook', 'https://m.facebook.com/cookie/consent_prompt/'],
+  ['facebook', 'https://m.facebook.com/reg/'],
+  ['instagram', 'https://www.instagram.com/privacy/consent/'],
+  ['instagram', 'https://www.facebook.com/oidc/?app_id=1'],
+  ['instagram', 'https://www.facebook.com/auth_platform/codesubmit/'],
+  ['threads', 'https://www.threads.com/auth_platform/codeentry/'],
+  ['tiktok', 'https://www.tiktok.com/oauth?code=a'],
+  ['reddit', 'https://www.reddit.com/account/register/'],
+  ['x', 'https://x.com/account/login_verification'],
+  ['x', 'https://x.com/account/begin_password_reset'],
+  ['linkedin', 'https://www.linkedin.com/check/add-phone'],
+  ['xiaohongshu', 'https://www.xiaohongshu.com/web-login/captcha'],
+])('the %s sign-in continues on %s', (platformId, url) => {
+  const policy = buildPolicy(platformId, {confinement: 'signIn'});
+
+  expect(evaluateNavigation(url, policy).action).toBe('allow');
+});
+
+test.each([
+  ['youtube', 'https://m.youtube.com/feed/hype'],
+  ['youtube', 'https://m.youtube.com/feed/news_destination'],
+  ['instagram', 'https://www.instagram.com/popular/pottery/'],
+  ['tiktok', 'https://www.tiktok.com/channel/comedy'],
+  ['tiktok', 'https://www.tiktok.com/trending'],
+  ['facebook', 'https://m.facebook.com/videos'],
+  ['reddit', 'https://www.reddit.com/t/gaming/'],
+  ['x', 'https://x.com/i/trends'],
+  ['x', 'https://x.com/mira/communities/explore'],
+  ['pinterest', 'https://www.pinterest.com/mira/glazes/more_ideas/'],
+  ['snapchat', 'https://www.snapchat.com/stories'],
+  ['linkedin', 'https://www.linkedin.com/m/feed/'],
+  ['linkedin', 'https://www.linkedin.com/mwlite/feed/hashtag/pottery'],
+])('the %s recommendations on %s are a feed', (platformId, url) => {
+  expect(getOutcome(platformId, url)).toBe('feed');
+});
+
+test.each([
+  ['instagram', 'https://help.instagram.com/', 'page'],
+  ['facebook', 'https://accountscenter.facebook.com/', 'page'],
+  ['tiktok', 'https://support.tiktok.com/en/', 'page'],
+  ['pinterest', 'https://help.pinterest.com/', 'page'],
+  ['x', 'https://help.x.com/', 'page'],
+  ['x', 'https://chat.x.com/', 'messages'],
+])('the %s service at %s is not the home feed', (platformId, url, outcome) => {
+  expect(getOutcome(platformId, url)).toBe(outcome);
+});
+
+test.each([
+  ['tiktok', 'https://m.tiktok.com/v/7101.html', 'singleVideo'],
+  ['tiktok', 'https://www.tiktok.com/share/photo/7101', 'singleVideo'],
+  [
+    'naver',
+    'https://link.naver.com/bridge?url=https%3A%2F%2Fm.naver.com%2Fshorts%2F',
+    'shortVideo',
+  ],
+])('the %s share link %s is %s', (platformId, url, outcome) => {
+  expect(getOutcome(platformId, url)).toBe(outcome);
+});
+
 function encodeLetters(text) {
   return text.replace(/%..|[a-z]/gi, match =>
     match.length > 1 ? match : `%${match.charCodeAt(0).toString(16)}`,
