@@ -206,6 +206,14 @@ describeOnOs('android', () => {
 });
 
 describeOnOs('ios', () => {
+  test('does not report a History API change in a loading page as its end', () => {
+    const {onLoadEnd} = renderBrowser();
+
+    emitNativeEvent('onLoadingFinish', {url: 'https://x.com/a', loading: true});
+
+    expect(onLoadEnd).not.toHaveBeenCalled();
+  });
+
   test('cancels a link tap, which could open a universal link', () => {
     renderBrowser();
 

@@ -67,13 +67,18 @@ export function Browser({ref, ...props}: BrowserProps): ReactElement {
     props.onUrlChange(url, canGoBack);
   }
 
-  // iOS reports History API changes only here. Android reports every commit to
-  // onLoadStart, and calls onLoad also for a cancelled redirect.
   function handleLoad(navigation: WebViewNavigation): void {
-    if (Platform.OS === 'ios') {
-      reportUrl(navigation);
+    // Android also calls onLoad with the URL of a cancelled redirect. Its
+    // onLoadStart reports every commit.
+    if (Platform.OS === 'android') {
+      props.onLoadEnd();
+      return;
     }
-    props.onLoadEnd();
+    // iOS also calls onLoad for each History API change, even during a load.
+    reportUrl(navigation);
+    if (!navigation.loading) {
+      props.onLoadEnd();
+    }
   }
 
   return (
