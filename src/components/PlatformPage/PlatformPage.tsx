@@ -1,8 +1,8 @@
 import {useEffect, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {PAUSE_MEDIA_SCRIPT} from '../../lib/blocking/pageScript';
 import {hasWebView, type PageStatus} from '../../lib/sessions/pageState';
 import {SnackbarSlot} from '../Snackbar';

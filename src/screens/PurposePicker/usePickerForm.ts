@@ -5,6 +5,7 @@ import {upsertById} from '../../lib/arrays';
 import type {Capability, PlatformConfig} from '../../lib/config/appConfig';
 import type {PinError} from '../../lib/pins/pins';
 import {getPlatform} from '../../lib/platforms/platforms';
+import {getPlatformProfiles} from '../../lib/profiles/profiles';
 import {resolveStart, type StartError} from '../../lib/purposes/resolveStart';
 import {
   selectProfile,
@@ -60,9 +61,7 @@ export function usePickerForm({
   const stores = useStores();
   const config = useConfig();
   const isPro = useIsPro();
-  const profiles = useCollection('profiles').filter(
-    profile => profile.platformId === platformId,
-  );
+  const profiles = getPlatformProfiles(useCollection('profiles'), platformId);
   const {defaultDailyLimitMin} = useCollection('settings');
   const {defaultSessionMin} = getPlatform(
     useCollection('platforms'),
