@@ -69,7 +69,12 @@ const corruptedTexts = fc.oneof(
 /** Returns the data on the phone afterwards. Any error but a BackupError fails the test. */
 function attemptImport(text) {
   try {
-    return mergeBackup(FULL_BACKUP_DATA, parseBackup(text, config).data, NOW);
+    return mergeBackup(
+      FULL_BACKUP_DATA,
+      parseBackup(text, config).data,
+      config,
+      NOW,
+    );
   } catch (error) {
     if (error instanceof BackupError) {
       return FULL_BACKUP_DATA;
@@ -183,7 +188,9 @@ test('an export of the largest permitted data imports again', async () => {
 
   const backup = await readBackupFile(file, config);
 
-  expect(mergeBackup(buildBackupData(), backup.data, NOW)).toEqual(data);
+  expect(mergeBackup(buildBackupData(), backup.data, config, NOW)).toEqual(
+    data,
+  );
 });
 
 test('each collection of the largest permitted data fits the 2 MB that Android can read', () => {

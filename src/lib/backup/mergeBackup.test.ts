@@ -4,11 +4,13 @@ import {
   buildCustomRule,
   buildDraft,
   buildPlatform,
+  buildProtectedApp,
   buildRoutine,
   buildUsageDay,
   NOW,
 } from '../../../test/builders';
 import {createRange} from '../arrays';
+import {bundledConfig as config} from '../config/bundledConfig';
 import {getEnabledPlatforms} from '../platforms/platforms';
 import {BackupError} from './backupError';
 import {mergeBackup} from './mergeBackup';
@@ -17,6 +19,7 @@ function mergeSection(name, localRecords, importedRecords) {
   return mergeBackup(
     buildBackupData({[name]: localRecords}),
     buildBackupData({[name]: importedRecords}),
+    config,
     NOW,
   )[name];
 }
@@ -30,7 +33,7 @@ test.each([
   ['deletes nothing for an empty backup', FULL_BACKUP_DATA, buildBackupData()],
   ['changes nothing on a second import', FULL_BACKUP_DATA, FULL_BACKUP_DATA],
 ])('%s', (_, local, imported) => {
-  expect(mergeBackup(local, imported, NOW)).toEqual(FULL_BACKUP_DATA);
+  expect(mergeBackup(local, imported, config, NOW)).toEqual(FULL_BACKUP_DATA);
 });
 
 test.each([
@@ -76,6 +79,17 @@ test.each([
     expect(drafts).toMatchObject([{text: expectedText}]);
   },
 );
+
+test('keeps an app out of a routine that the user took it out of', () => {
+  const data = buildBackupData({
+    protectedApps: [buildProtectedApp()],
+    routines: [buildRoutine({platformIds: ['instagram'], protectedAppIds: []})],
+  });
+
+  const {routines} = mergeBackup(buildBackupData(), data, config, NOW);
+
+  expect(routines).toMatchObject([{protectedAppIds: []}]);
+});
 
 test('keeps a check-in done', () => {
   const checkIns = mergeSection(

@@ -1,8 +1,11 @@
 import type {CustomRule} from '../../types/customRule';
 import type {Draft} from '../../types/draft';
 import type {Platform} from '../../types/platform';
+import type {ProtectedApp} from '../../types/protectedApp';
 import type {UsageDay} from '../../types/usage';
+import type {AppConfig} from '../config/appConfig';
 import {getEnabledPlatforms} from '../platforms/platforms';
+import {addAppOfTargetedPlatform} from '../routines/targets';
 import {pruneUsage} from '../usage/usage';
 import {
   SECTIONS,
@@ -17,10 +20,22 @@ import {assertRecordLimits} from './recordLimits';
  * Throws a BackupError when the result would exceed a record limit.
  */
 export function mergeBackup(
-  local: BackupData,
-  imported: BackupData,
+  localData: BackupData,
+  importedData: BackupData,
+  config: AppConfig,
   now: Date,
 ): BackupData {
+  const local = addNewAppsToRoutines(
+    localData,
+    importedData.protectedApps,
+    config,
+  );
+  const imported = addNewAppsToRoutines(
+    importedData,
+    localData.protectedApps,
+    config,
+  );
+
   /** `resolveConflict` chooses between two versions of one record. */
   function mergeSection<Name extends SectionName>(
     name: Name,
@@ -69,6 +84,24 @@ export function mergeBackup(
   };
   assertRecordLimits(merged, 'tooManyAfterMerge');
   return merged;
+}
+
+/** Each of `apps` that `data` lacks joins the routines that pause its platform, as a newly protected app does. */
+function addNewAppsToRoutines(
+  data: BackupData,
+  apps: readonly ProtectedApp[],
+  config: AppConfig,
+): BackupData {
+  const knownPackages = data.protectedApps.map(app => app.packageName);
+  let {routines} = data;
+  for (const {packageName} of apps) {
+    if (!knownPackages.includes(packageName)) {
+      routines = routines.map(routine =>
+        addAppOfTargetedPlatform(routine, packageName, config),
+      );
+    }
+  }
+  return {...data, routines};
 }
 
 function chooseLocal<T>(localRecord: T): T {

@@ -6,6 +6,8 @@ import {
   buildDraft,
   buildEntitlement,
   buildProfile,
+  buildProtectedApp,
+  buildRoutine,
   buildSettings,
   buildUsageDay,
 } from '../../../test/builders';
@@ -143,6 +145,30 @@ describe('import', () => {
       {secondsUsed: 1800},
     ]);
   });
+
+  test.each([
+    [
+      'an imported routine',
+      {protectedApps: [buildProtectedApp()]},
+      {routines: [buildRoutine()]},
+    ],
+    [
+      'an imported app',
+      {routines: [buildRoutine()]},
+      {protectedApps: [buildProtectedApp()]},
+    ],
+  ])(
+    'pauses the app of a paused platform, for %s',
+    async (_, local, imported) => {
+      const services = await renderBackup(local, 'android');
+
+      await importFile(services, buildBackupText(imported));
+
+      expect(readCollection(services, 'routines')).toMatchObject([
+        {protectedAppIds: ['com.instagram.android']},
+      ]);
+    },
+  );
 
   test('omits protected apps on iOS', async () => {
     const services = await renderBackup({}, 'ios');

@@ -79,7 +79,7 @@ export function useBackupActions(localData: BackupData): BackupActions {
 
   async function importBackup({data}: Backup): Promise<void> {
     const items = serializeCollections(
-      mergeBackup(localData, data, clock.getNow()),
+      mergeBackup(localData, data, config, clock.getNow()),
     );
     await commitJournalEntry({kind: 'import', items});
     showSnackbar({text: t('backup.imported')});
