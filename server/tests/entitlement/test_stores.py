@@ -37,6 +37,31 @@ def test_exits_without_an_apple_root_certificate():
         create_store_verifiers(Settings())
 
 
+def test_exits_naming_an_invalid_apple_root_certificate(root_certificate_directory):
+    (root_certificate_directory / "root.cer").write_bytes(CertificateChain().root)
+    (root_certificate_directory / "download.cer").write_text("<html>")
+
+    with pytest.raises(SystemExit, match=r"APPSTORE_ROOT_CERTIFICATE_DIRECTORY.*download\.cer"):
+        create_store_verifiers(Settings())
+
+
+def test_exits_on_an_invalid_apple_private_key(root_certificate_directory, tmp_path):
+    (root_certificate_directory / "root.cer").write_bytes(CertificateChain().root)
+    (tmp_path / "key.p8").write_text("KEY123")
+
+    with pytest.raises(SystemExit, match="APPSTORE_PRIVATE_KEY_FILE"):
+        create_store_verifiers(Settings())
+
+
+def test_exits_on_a_json_file_that_is_not_a_service_account_key(tmp_path, monkeypatch):
+    oauth_client_file = tmp_path / "client-secret.json"
+    oauth_client_file.write_text('{"installed": {}}')
+    monkeypatch.setenv("PLAY_SERVICE_ACCOUNT_FILE", str(oauth_client_file))
+
+    with pytest.raises(SystemExit, match="PLAY_SERVICE_ACCOUNT_FILE"):
+        create_store_verifiers(Settings())
+
+
 def test_creates_the_google_verifier_from_the_environment(
     service_account_info, tmp_path, monkeypatch
 ):
