@@ -1,6 +1,6 @@
 """The production entry point: `python -m app`."""
 
-from app.database import build_engine_url, connect_or_exit
+from app.database import require_migrated_database
 from app.entitlement.stores import create_store_verifiers
 from app.factory import create_app
 from app.jobs import create_celery_app
@@ -11,7 +11,7 @@ from app.settings import Settings, load_settings
 
 def main() -> None:
     settings = load_settings(Settings)
-    connect_or_exit(build_engine_url(settings.database_url)).close()
+    require_migrated_database(settings.database_url)
     app = create_app(
         settings,
         store_verifiers=create_store_verifiers(settings),

@@ -1,9 +1,12 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
+from pathlib import Path
 from typing import Annotated, Any, ClassVar
 
 import sqlalchemy
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from fastapi import Depends, Request
 from pydantic import PostgresDsn
 from sqlalchemy import URL, Connection, DateTime, NullPool, make_url
@@ -11,9 +14,12 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
-# libpq parameters that turn a silently dropped connection into an error within 30 seconds.
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 CONNECTION_PARAMETERS = {
+    # Otherwise psycopg returns bytes from SQL_ASCII, which initdb chooses without a locale.
+    "client_encoding": "utf8",
     "connect_timeout": 5,
+    # These turn a silently dropped connection into an error within 30 seconds.
     "keepalives_idle": 15,
     "keepalives_interval": 5,
     "keepalives_count": 3,
@@ -69,6 +75,15 @@ def connect_or_exit(engine_url: URL) -> Connection:
             f"Cannot connect to PostgreSQL at {address}. "
             f"Start PostgreSQL or correct DATABASE_URL. Reason: {reason}"
         ) from None
+
+
+def require_migrated_database(database_url: PostgresDsn) -> None:
+    """Exit when a migration is pending. An unknown revision is a newer release's, and passes."""
+    with connect_or_exit(build_engine_url(database_url)) as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+    scripts = ScriptDirectory(MIGRATIONS_DIRECTORY).walk_revisions()
+    if revision is None or revision in [script.down_revision for script in scripts]:
+        raise SystemExit("The database has pending migrations. Run `alembic upgrade head`.")
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:

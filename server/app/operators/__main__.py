@@ -9,7 +9,7 @@ from fastapi_users.exceptions import InvalidPasswordException, UserAlreadyExists
 from fastapi_users.schemas import BaseUserCreate, BaseUserUpdate
 from pydantic import ValidationError
 
-from app.database import build_engine_url, connect_or_exit, open_session
+from app.database import open_session, require_migrated_database
 from app.jobs import create_celery_app
 from app.mail.queue import CeleryMailQueue
 from app.operators.manager import OperatorManager
@@ -56,7 +56,7 @@ async def main() -> None:
     arguments = parser.parse_args()
 
     settings = load_settings(Settings)
-    connect_or_exit(build_engine_url(settings.database_url)).close()
+    require_migrated_database(settings.database_url)
     mail_queue = CeleryMailQueue(create_celery_app(settings))
     async with open_session(settings.database_url) as session:
         operator_manager = OperatorManager(session, settings.secret_key, mail_queue.enqueue_mail)
