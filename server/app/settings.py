@@ -7,6 +7,7 @@ from pydantic import (
     BaseModel,
     DirectoryPath,
     EmailStr,
+    Field,
     FilePath,
     PostgresDsn,
     SecretStr,
@@ -26,6 +27,19 @@ def validate_secret_key(secret_key: SecretStr) -> SecretStr:
             f"{MIN_SECRET_DISTINCT_CHARACTERS} of them distinct; use `openssl rand -base64 32`"
         )
     return secret_key
+
+
+def validate_database_url(database_url: PostgresDsn) -> PostgresDsn:
+    if database_url.path in (None, "/"):
+        raise ValueError("must name a database, as in postgresql://host:5432/errand")
+    return database_url
+
+
+def validate_broker_url(broker_url: SecretStr) -> SecretStr:
+    # Celery would read a bare address as that of an AMQP broker.
+    if "://" not in broker_url.get_secret_value():
+        raise ValueError("must have a scheme, as in redis://host:6379/0")
+    return broker_url
 
 
 def validate_rate_limit(rate_limit: str) -> str:
@@ -60,7 +74,7 @@ class DatabaseSettings(BaseSettings):
         env_ignore_empty=True, env_nested_delimiter="_", env_nested_max_split=1
     )
 
-    database_url: PostgresDsn
+    database_url: Annotated[PostgresDsn, AfterValidator(validate_database_url)]
 
 
 class Settings(DatabaseSettings):
@@ -70,8 +84,9 @@ class Settings(DatabaseSettings):
     access_token_lifetime: timedelta = timedelta(hours=1)
     login_rate_limit: RateLimit = "10/minute"
     receipt_rate_limit: RateLimit = "60/minute"
-    broker_url: SecretStr
-    smtp: SmtpSettings
+    broker_url: Annotated[SecretStr, AfterValidator(validate_broker_url)]
+    # Validating an empty default reports SMTP_HOST as missing, not the prefix SMTP.
+    smtp: SmtpSettings = Field(default={}, validate_default=True)
     appstore: AppStoreSettings | None = None
     play_service_account_file: FilePath | None = None
 

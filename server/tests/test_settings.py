@@ -37,8 +37,24 @@ def test_exits_on_incomplete_app_store_credentials(monkeypatch):
         load_settings(Settings)
 
 
-def test_exits_on_an_invalid_rate_limit(monkeypatch):
-    monkeypatch.setenv("LOGIN_RATE_LIMIT", "often")
+def test_exits_naming_an_smtp_variable_when_none_is_set(monkeypatch):
+    for name in ["SMTP_HOST", "SMTP_PORT", "SMTP_ENCRYPTION", "SMTP_SENDER"]:
+        monkeypatch.delenv(name)
 
-    with pytest.raises(SystemExit, match="LOGIN_RATE_LIMIT"):
+    with pytest.raises(SystemExit, match="SMTP_HOST: Field required"):
+        load_settings(Settings)
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("LOGIN_RATE_LIMIT", "often"),
+        pytest.param("BROKER_URL", "localhost:6379", id="BROKER_URL without a scheme"),
+        pytest.param("DATABASE_URL", "postgresql://localhost/", id="DATABASE_URL without a name"),
+    ],
+)
+def test_exits_naming_an_invalid_variable(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=name):
         load_settings(Settings)
