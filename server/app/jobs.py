@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from datetime import UTC, datetime
 from typing import Any
 
@@ -15,7 +16,10 @@ from app.mail.queue import SEND_MAIL_TASK
 from app.mail.smtp import send_mail
 from app.settings import Settings
 
+logger = logging.getLogger(__name__)
+
 PURGE_SUBSCRIPTIONS_TASK = "purge_subscriptions"
+SMTP_ERRORS = (ConnectionErrors, SMTPException)
 # The delay doubles from one second up to ten minutes, so retries span about three hours.
 MAX_MAIL_RETRIES = 25
 
@@ -38,13 +42,18 @@ def create_celery_app(settings: Settings) -> Celery:
     @celery_app.task(
         name=SEND_MAIL_TASK,
         shared=False,
-        autoretry_for=(ConnectionErrors, SMTPException),
+        autoretry_for=SMTP_ERRORS,
         max_retries=MAX_MAIL_RETRIES,
         retry_backoff=True,
         retry_jitter=False,
     )
     def run_send_mail(mail: dict[str, Any]) -> None:
-        asyncio.run(send_mail(Mail.model_validate(mail), settings.smtp))
+        try:
+            asyncio.run(send_mail(Mail.model_validate(mail), settings.smtp))
+        except SMTP_ERRORS as error:
+            # At its default log level, Celery reports only the failure of the last retry.
+            logger.warning("mail with subject=%r was not sent: %s", mail["subject"], error)
+            raise
 
     @celery_app.task(name=PURGE_SUBSCRIPTIONS_TASK, shared=False)
     def run_purge_subscriptions() -> None:

@@ -41,6 +41,15 @@ def test_the_mail_task_retries_until_the_mail_server_returns(celery_app, monkeyp
     assert result.state == "SUCCESS"
 
 
+def test_the_mail_task_warns_of_a_failed_attempt(celery_app, monkeypatch, caplog):
+    outage = ConnectionErrors("connection refused")
+    monkeypatch.setattr("app.jobs.send_mail", AsyncMock(side_effect=[outage, None]))
+
+    celery_app.tasks["send_mail"].apply([MAIL])
+
+    assert caplog.messages == ["mail with subject='Subject' was not sent: connection refused"]
+
+
 async def test_the_scheduled_task_purges_expired_subscriptions(celery_app, client, session):
     await post_receipt(client, "test:expired-in-2000:946684800000")
     await post_receipt(client, "test:expires-in-2100:4102444800000")
@@ -58,8 +67,12 @@ class TestBrokerOutage:
         settings = Settings(broker_url=f"{request.param}://127.0.0.1:{closed_port}/0")
         return CeleryMailQueue(create_celery_app(settings))
 
-    async def test_a_publication_succeeds(self, operator_client, caplog):
+    async def test_a_publication_succeeds(self, operator_client):
         response = await upload_file(operator_client, build_file_content(name="Changed"))
 
         assert response.status_code == 201
+
+    async def test_logs_the_unsent_notice(self, operator_client, caplog):
+        await upload_file(operator_client, build_file_content(name="Changed"))
+
         assert "was not queued" in caplog.text
