@@ -135,3 +135,9 @@ describe('time zones', () => {
     expect(formatter.formatTime(date)).toBe('21:00');
   });
 });
+
+test('calls the start of tomorrow midnight', () => {
+  const date = new Date(2027, 0, 12);
+
+  expect(buildFormatter('en').formatDateTime(date, NOW)).toBe('midnight');
+});

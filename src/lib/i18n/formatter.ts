@@ -1,5 +1,7 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {subMinutes} from 'date-fns/subMinutes';
+import {isEqual} from 'date-fns/isEqual';
+import {startOfDay} from 'date-fns/startOfDay';
 import type {TFunction} from 'i18next';
 import {createRange} from '../arrays';
 import type {DeviceLocale} from '../services/system';
@@ -16,7 +18,7 @@ export interface Formatter {
   formatDay(date: Date, now: Date): string;
   /** "18:30" or "6:30 PM" */
   formatTime(date: Date): string;
-  /** "18:30" today, "18:30 tomorrow", and otherwise "18:30 on Mon, Jan 11" */
+  /** "18:30" today, "midnight", "18:30 tomorrow", and otherwise "18:30 on Mon, Jan 11" */
   formatDateTime(date: Date, now: Date): string;
   /** `wallTime` is HH:mm. */
   formatWallTime(wallTime: string): string;
@@ -82,7 +84,9 @@ export function createFormatter(
       case 0:
         return time;
       case 1:
-        return t('common.tomorrowAt', {time});
+        return isEqual(date, startOfDay(date))
+          ? t('common.midnight')
+          : t('common.tomorrowAt', {time});
       default:
         return t('common.dayAt', {day: formatDay(date, now), time});
     }

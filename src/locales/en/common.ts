@@ -28,6 +28,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterdayAt: '{{time}} yesterday',
+  midnight: 'midnight',
   tomorrowAt: '{{time}} tomorrow',
   dayAt: '{{time}} on {{day}}',
   discard: {

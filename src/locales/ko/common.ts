@@ -31,6 +31,7 @@ export const common: Translation<typeof en.common> = {
   today: '오늘',
   tomorrow: '내일',
   yesterdayAt: '어제 {{time}}',
+  midnight: '오늘 밤 자정',
   tomorrowAt: '내일 {{time}}',
   dayAt: '{{day}} {{time}}',
   discard: {

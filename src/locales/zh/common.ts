@@ -31,6 +31,7 @@ export const common: Translation<typeof en.common> = {
   today: '今天',
   tomorrow: '明天',
   yesterdayAt: '昨天 {{time}}',
+  midnight: '今晚 24 点',
   tomorrowAt: '明天 {{time}}',
   dayAt: '{{day}} {{time}}',
   discard: {
