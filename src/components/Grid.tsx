@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {Children, isValidElement, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {SCREEN_PADDING} from '../styles/tokens';
@@ -7,7 +7,7 @@ interface GridProps {
   /** At the default text size. Larger text gets fewer, wider columns. */
   minColumnWidth: number;
   gap: number;
-  children: ReactElement[];
+  children: ReactNode;
 }
 
 /** Equal columns across a screen's content width. */
@@ -21,11 +21,13 @@ export function Grid({minColumnWidth, gap, children}: GridProps): ReactNode {
   const width = Math.floor(widthWithGap / columnCount - gap);
   return (
     <View style={[styles.grid, {gap}]}>
-      {children.map(child => (
-        <View key={child.key} style={{width}}>
-          {child}
-        </View>
-      ))}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map(child => (
+          <View key={child.key} style={{width}}>
+            {child}
+          </View>
+        ))}
     </View>
   );
 }

@@ -14,6 +14,7 @@ import {useNow} from '../../hooks/useNow';
 import {getEnabledPlatforms} from '../../lib/platforms/platforms';
 import {useCollection} from '../../lib/store/StoresContext';
 import {GAP} from '../../styles/tokens';
+import {AddPlatformCard} from './AddPlatformCard';
 import {CheckInOffer} from './CheckInOffer';
 import {NextCheckInCard} from './NextCheckInCard';
 import {PlatformCard} from './PlatformCard';
@@ -67,6 +68,9 @@ export function HomeScreen(): ReactNode {
             {cards.map(card => (
               <PlatformCard key={card.platformId} {...card} />
             ))}
+            {cards.length % 2 === 1 && (
+              <AddPlatformCard onPress={openPlatforms} />
+            )}
           </Grid>
         </>
       )}

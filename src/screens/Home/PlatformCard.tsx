@@ -52,7 +52,7 @@ export function PlatformCard({
       onPress={() => navigation.navigate('PurposePicker', {platformId})}
       style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.name}>
-        <PlatformIcon platformId={platformId} size={isCompact ? 28 : 36} />
+        <PlatformIcon platformId={platformId} size={isCompact ? 24 : 36} />
         <Text
           variant={isCompact ? 'label' : 'rowTitle'}
           numberOfLines={1}
@@ -86,7 +86,7 @@ export function PlatformCard({
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: 4, padding: 13},
-  compactCard: {padding: 10},
+  compactCard: {paddingHorizontal: 10},
   name: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     marginRight: -8,
   },
   nameText: {flex: 1},
-  status: {alignItems: 'flex-start', marginTop: 6},
+  status: {alignItems: 'flex-start', marginTop: 6, marginRight: -8},
 });
