@@ -5,7 +5,7 @@ import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAnimatedProgress} from '../hooks/useAnimatedProgress';
 import {useTheme} from '../styles/theme';
-import {GAP, RADIUS, SCREEN_PADDING} from '../styles/tokens';
+import {GAP, MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING} from '../styles/tokens';
 import {KeyboardAvoider} from './KeyboardAvoider';
 import {Text} from './Text';
 
@@ -77,7 +77,12 @@ export function Sheet({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   shrink: {flexShrink: 1},
-  modal: {justifyContent: 'flex-end', marginBottom: 0},
+  // The padding leaves some backdrop to tap above the tallest sheet.
+  modal: {
+    justifyContent: 'flex-end',
+    marginBottom: 0,
+    paddingTop: MIN_TOUCH_SIZE,
+  },
   sheet: {
     flexShrink: 1,
     overflow: 'hidden',

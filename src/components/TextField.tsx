@@ -61,6 +61,7 @@ export function TextField({
             !inputProps.multiline && styles.singleLine,
             {backgroundColor: isInset ? colors.surfaceVariant : colors.surface},
           ]}
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
         />
         {icon && (

@@ -70,5 +70,5 @@ export const BRAND_PALETTE: Palette = {
 };
 
 export const SWITCH_THUMB_COLOR = '#FFFFFF';
-export const BACKDROP_COLOR = '#0A1120C7';
+export const BACKDROP_COLOR = '#030816C7';
 export const RAISED_SHADOW = '0px 10px 24px #02235029';
