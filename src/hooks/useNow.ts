@@ -1,7 +1,6 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {useEffect, useState} from 'react';
 import {useServices} from '../lib/services/ServicesContext';
-
-const MINUTE_MS = 60_000;
 
 /**
  * The wall time for rendering. It updates at each full minute, which covers
@@ -17,7 +16,8 @@ export function useNow(): Date {
     const scheduleUpdate = (): void => {
       timeout = setTimeout(
         updateNow,
-        MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS),
+        millisecondsInMinute -
+          (clock.getNow().getTime() % millisecondsInMinute),
       );
     };
     const updateNow = (): void => {

@@ -5,6 +5,8 @@ import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {useShowSnackbar} from '../../components/Snackbar';
+import {getContainerIds} from '../../lib/profiles/containers';
+import {readProfileData} from '../../lib/store/profileData';
 import {useStoresContext} from '../../lib/store/StoresContext';
 
 export function DeleteAllRow(): ReactNode {
@@ -15,10 +17,7 @@ export function DeleteAllRow(): ReactNode {
 
   function deleteAllData(): void {
     setIsConfirming(false);
-    const containerIds = [
-      ...stores.profiles.getValue(),
-      ...stores.guestContainers.getValue(),
-    ].map(({containerId}) => containerId);
+    const containerIds = getContainerIds(readProfileData(stores));
     commitJournalEntry({kind: 'wipe', containerIds}).catch(() =>
       showSnackbar({text: t('settings.deleteAll.failed')}),
     );
