@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {DiscardGuard} from '../../components/DiscardGuard';
+import {IconButton} from '../../components/IconButton';
 import {PendingChangeNotice} from '../../components/PendingChangeNotice';
 import {PlatformIcon} from '../../components/PlatformIcon';
 import {Screen} from '../../components/Screen';
@@ -42,7 +43,17 @@ export function RuleEditorScreen({route}: RouteProps<'RuleEditor'>): ReactNode {
         <ScreenHeader
           title={t(ruleId ? 'rules.editRule' : 'rules.newRule')}
           exit="close"
-          trailing={<PlatformIcon platformId={platformId} />}
+          trailing={
+            ruleId ? (
+              <IconButton
+                icon={faTrash}
+                label={t('rules.delete')}
+                onPress={form.deleteRule}
+              />
+            ) : (
+              <PlatformIcon platformId={platformId} />
+            )
+          }
         />
       }
       footer={<Button label={t('rules.save')} onPress={form.saveRule} />}>
@@ -83,14 +94,6 @@ export function RuleEditorScreen({route}: RouteProps<'RuleEditor'>): ReactNode {
           tone="success"
           title={t(`rules.kinds.${kind}.effect`)}
           message={form.pattern}
-        />
-      )}
-      {ruleId !== undefined && (
-        <Button
-          label={t('rules.delete')}
-          icon={faTrash}
-          variant="destructiveText"
-          onPress={form.deleteRule}
         />
       )}
       <DiscardGuard hasChanges={form.hasChanges} isFinished={form.isFinished} />
