@@ -1,3 +1,5 @@
+import pytest
+
 from app.config.files import parse_platform_file
 from app.config.shipped import Manifest, load_platform_files
 from app.generate import update_manifest
@@ -17,3 +19,15 @@ async def test_increments_the_revision_when_a_file_changes():
     changed_file = parse_platform_file(build_file_content(name="Changed"), "youtube.json")
 
     assert update_manifest(manifest, platform_files | {"youtube": changed_file}).revision == 2
+
+
+async def test_exits_with_the_json_path_of_an_error_in_a_shipped_file(tmp_path, monkeypatch):
+    (tmp_path / "instagram.json").write_bytes(build_file_content("instagram", name=1))
+    monkeypatch.setattr("app.config.shipped.PLATFORMS_DIRECTORY", tmp_path)
+
+    with pytest.raises(SystemExit) as exit_info:
+        await load_platform_files()
+
+    assert str(exit_info.value) == (
+        "instagram.json is not a valid platform file:\n  $.name: Input should be a valid string"
+    )

@@ -1,10 +1,11 @@
-import codecs
+import json
 from collections.abc import Mapping
 
 from pydantic import ValidationError
 
+from app.config.consistency import find_inconsistencies
 from app.config.schemas import PlatformFile, PlatformId, Purpose, build_config
-from app.errors import ApiError, build_issues
+from app.errors import ApiError, ValidationIssue, build_issues
 
 MAX_FILE_BYTES = 1_000_000
 
@@ -25,12 +26,28 @@ def parse_platform_file(content: bytes, name: str) -> PlatformFile:
     """Validate a shipped, uploaded or stored file. `name` identifies it in errors."""
     if len(content) > MAX_FILE_BYTES:
         raise FileTooLargeError(f"{name} size {len(content)} exceeds {MAX_FILE_BYTES=}")
+    detail = f"{name} is not a valid platform file"
     try:
-        return PlatformFile.model_validate_json(content.removeprefix(codecs.BOM_UTF8))
+        document = json.loads(content, object_pairs_hook=_reject_repeated_keys)
+    except (ValueError, RecursionError) as error:
+        issue = ValidationIssue(path="$", message=f"Invalid JSON: {error}")
+        raise InvalidConfigError(detail, issues=[issue]) from error
+    try:
+        platform_file = PlatformFile.model_validate(document)
     except ValidationError as error:
-        raise InvalidConfigError(
-            f"{name} is not a valid platform file", issues=build_issues(error.errors())
-        ) from error
+        raise InvalidConfigError(detail, issues=build_issues(error.errors())) from error
+    if issues := list(find_inconsistencies(platform_file)):
+        raise InvalidConfigError(detail, issues=issues)
+    return platform_file
+
+
+def _reject_repeated_keys(pairs: list[tuple[str, object]]) -> dict[str, object]:
+    json_object: dict[str, object] = {}
+    for key, value in pairs:
+        if key in json_object:
+            raise ValueError(f"key {key!r} occurs twice in one object")
+        json_object[key] = value
+    return json_object
 
 
 def format_platform_file(platform_file: PlatformFile) -> str:

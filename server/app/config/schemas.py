@@ -1,13 +1,11 @@
 """A platform file, which operators edit, and the config that the app downloads."""
 
-import re
 from collections import Counter
 from collections.abc import Iterable
 from enum import StrEnum
-from typing import Literal, Self
-from urllib.parse import urlsplit
+from typing import Annotated, Literal, Self
 
-from pydantic import BaseModel, ConfigDict, Field, model_validator
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
 
 from app.config.fields import (
@@ -179,36 +177,18 @@ class PlatformConfig(ConfigModel):
     hiding_rules: list[HidingRule] = []
 
 
+def _require_every_purpose(
+    capabilities: dict[Purpose, CapabilityEntry],
+) -> dict[Purpose, CapabilityEntry]:
+    if missing := [purpose.value for purpose in Purpose if purpose not in capabilities]:
+        raise ValueError(f"capabilities lacks the purposes {missing}")
+    return capabilities
+
+
 class PlatformFile(PlatformConfig):
-    capabilities: dict[Purpose, CapabilityEntry]
+    """Create it with `parse_platform_file`, which adds the checks across fields."""
 
-    def get_page_urls(self) -> list[str]:
-        """Returns every URL that the app can open, except signInUrl."""
-        urls = [self.creator_url, *(rewrite.url for rewrite in self.app_link_rewrites)]
-        for entry in self.capabilities.values():
-            urls.extend(url for url in (entry.start_url, entry.signed_out_url) if url)
-        return urls
-
-    @model_validator(mode="after")
-    def validate_purposes(self) -> Self:
-        if missing := [purpose.value for purpose in Purpose if purpose not in self.capabilities]:
-            raise ValueError(f"capabilities lacks the purposes {missing}")
-        return self
-
-    @model_validator(mode="after")
-    def validate_page_urls(self) -> Self:
-        validate_url_domains(self.get_page_urls(), self.domains)
-        return self
-
-    @model_validator(mode="after")
-    def validate_exceptions(self) -> Self:
-        main_host = urlsplit(self.creator_url).netloc
-        exceptions = self.routes.model_dump(exclude={"short_video", "feed"})
-        for kind, patterns in exceptions.items():
-            for pattern in patterns:
-                if _is_catch_all(pattern, main_host):
-                    raise ValueError(f"{kind} route {pattern!r} unblocks feeds on {main_host}")
-        return self
+    capabilities: Annotated[dict[Purpose, CapabilityEntry], AfterValidator(_require_every_purpose)]
 
     @model_validator(mode="after")
     def validate_size(self) -> Self:
@@ -222,20 +202,6 @@ class CapabilityConfig(ConfigModel):
     version: int = Field(ge=1)
     capabilities: list[Capability]
     platforms: list[PlatformConfig]
-
-
-def validate_url_domains(urls: Iterable[str], domains: list[str]) -> None:
-    for url in urls:
-        host = urlsplit(url).netloc
-        if not any(f".{host}".endswith(f".{domain}") for domain in domains):
-            raise ValueError(f"URL {url!r} is outside the domains {domains}")
-
-
-def _is_catch_all(pattern: str, main_host: str) -> bool:
-    """Returns whether `pattern` applies to `main_host` and names no path or query."""
-    host, _, path_and_query = pattern.partition("/")
-    literal_text = re.sub(r"\{\w+\}|[*/]", "", path_and_query)
-    return not literal_text and host.removeprefix("*.").removesuffix("*") in main_host
 
 
 def _build_capability(

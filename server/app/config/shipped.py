@@ -4,8 +4,8 @@ from pathlib import Path
 import aiofiles
 from pydantic import BaseModel
 
-from app.config.files import PlatformFiles, parse_platform_file
-from app.config.schemas import PlatformId
+from app.config.files import InvalidConfigError, PlatformFiles, parse_platform_file
+from app.config.schemas import PlatformFile, PlatformId
 
 PLATFORMS_DIRECTORY = Path(__file__).parent / "platforms"
 MANIFEST_PATH = Path(__file__).parent / "manifest.generated.json"
@@ -44,11 +44,17 @@ async def load_manifest() -> Manifest:
 
 
 async def load_platform_files() -> PlatformFiles:
-    platform_files = {}
-    for platform_id in PlatformId:
-        path = PLATFORMS_DIRECTORY / f"{platform_id}.json"
-        platform_files[platform_id] = parse_platform_file(await read_file(path), path.name)
-    return platform_files
+    return {platform_id: await load_platform_file(platform_id) for platform_id in PlatformId}
+
+
+async def load_platform_file(platform_id: PlatformId) -> PlatformFile:
+    """Read a shipped file, or exit naming each of its errors."""
+    path = PLATFORMS_DIRECTORY / f"{platform_id}.json"
+    try:
+        return parse_platform_file(await read_file(path), path.name)
+    except InvalidConfigError as error:
+        lines = [f"  {issue.path}: {issue.message}" for issue in error.issues or []]
+        raise SystemExit("\n".join([f"{error}:", *lines])) from None
 
 
 async def read_file(path: Path) -> bytes:

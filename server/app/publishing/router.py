@@ -1,10 +1,10 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Response, UploadFile
+from fastapi import APIRouter, Depends, Request, Response, UploadFile
 from pydantic import Field
 
-from app.config.files import MAX_FILE_BYTES, format_platform_file
+from app.config.files import MAX_FILE_BYTES, InvalidConfigError, format_platform_file
 from app.config.schemas import PlatformFile, PlatformId
 from app.database import SessionDep
 from app.errors import describe_errors
@@ -32,7 +32,11 @@ router = APIRouter(
 )
 
 
-async def parse_upload(file: UploadFile, session: SessionDep) -> PlatformFile:
+async def parse_upload(file: UploadFile, request: Request, session: SessionDep) -> PlatformFile:
+    # FastAPI passes only the last of several files.
+    file_count = len((await request.form()).getlist("file"))
+    if file_count > 1:
+        raise InvalidConfigError(f"request has {file_count} files; upload one at a time")
     return parse_publishable_file(await file.read(), "upload", await load_deployed_files(session))
 
 

@@ -1,9 +1,8 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.config.compatibility import validate_against_shipped
+from app.config.compatibility import find_incompatibilities
 from app.config.files import InvalidConfigError, PlatformFiles, parse_platform_file
 from app.config.schemas import PlatformFile
-from app.errors import ValidationIssue
 from app.publishing.repository import get_deployed_file_texts
 
 
@@ -19,11 +18,8 @@ async def load_deployed_files(session: AsyncSession) -> PlatformFiles:
 def parse_publishable_file(content: bytes, name: str, shipped_files: PlatformFiles) -> PlatformFile:
     """Validate a file as a shipped one is, and check that installed apps will accept it."""
     platform_file = parse_platform_file(content, name)
-    try:
-        validate_against_shipped(platform_file, shipped_files[platform_file.id])
-    except ValueError as error:
+    if issues := list(find_incompatibilities(platform_file, shipped_files[platform_file.id])):
         raise InvalidConfigError(
-            f"{name} is incompatible with the shipped {platform_file.id}.json",
-            issues=[ValidationIssue(path="$", message=str(error))],
-        ) from error
+            f"{name} is incompatible with the shipped {platform_file.id}.json", issues=issues
+        )
     return platform_file

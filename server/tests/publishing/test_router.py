@@ -55,6 +55,31 @@ async def test_accepts_a_byte_order_mark_and_crlf_line_ends(operator_client):
     assert (await upload_file(operator_client, content)).status_code == 201
 
 
+async def test_accepts_utf_16(operator_client):
+    content = build_file_content(name="Changed").decode().encode("utf-16")
+
+    assert (await upload_file(operator_client, content)).status_code == 201
+
+
+async def test_refuses_a_repeated_key(operator_client):
+    content = b'{"name": "Changed",' + build_file_content().removeprefix(b"{")
+
+    response = await upload_file(operator_client, content)
+
+    assert get_error(response) == (422, "invalid_config")
+
+
+async def test_refuses_two_files_in_one_request(operator_client):
+    files = [
+        ("file", ("x.json", build_file_content("x", name="Changed"))),
+        ("file", ("youtube.json", build_file_content("youtube", name="Changed"))),
+    ]
+
+    response = await operator_client.post("/operator/config/publications", files=files)
+
+    assert get_error(response) == (422, "invalid_config")
+
+
 async def test_refuses_a_file_that_differs_only_in_formatting(operator_client):
     content = json.dumps(json.loads(build_file_content()), sort_keys=True).encode()
 
@@ -78,6 +103,7 @@ async def test_concurrent_uploads_lose_no_change(operator_client):
         pytest.param(b"[]", id="not an object"),
         pytest.param(b"[" * 100_000, id="deeply nested"),
         pytest.param(b'{"name": "\xff"}', id="not UTF-8"),
+        pytest.param(rb'{"name": "\ud800", "\ud800": 1}', id="lone surrogate"),
         pytest.param(build_file_content()[:-10], id="truncated"),
         pytest.param(build_file_content(id="myspace"), id="unknown platform"),
         pytest.param(build_file_content(signInUrl="https://example.com/login"), id="other domain"),
@@ -97,6 +123,14 @@ async def test_reports_the_json_path_of_each_error(operator_client):
 
     paths = [issue["path"] for issue in response.json()["issues"]]
     assert paths == ["$.name", "$.hidingRules[0].selectors[0]"]
+
+
+async def test_reports_the_json_path_of_each_incompatibility(operator_client):
+    content = build_file_content(signInUrl="https://example.com/login", domains=["youtube.com"])
+
+    response = await upload_file(operator_client, content)
+
+    assert [issue["path"] for issue in response.json()["issues"]] == ["$.signInUrl", "$.domains"]
 
 
 @pytest.mark.parametrize(
