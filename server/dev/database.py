@@ -30,6 +30,19 @@ def create_database_if_absent(database_url: PostgresDsn) -> None:
             )
 
 
+def drop_database(database_url: PostgresDsn) -> None:
+    name = str(build_engine_url(database_url).database)
+    with connect_to_maintenance_database(database_url) as connection:
+        # Replaces WITH (FORCE), which fails for a non-superuser while autovacuum is connected.
+        terminate_sessions = text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = :name AND usename = current_user"
+        )
+        connection.execute(terminate_sessions, {"name": name})
+        quoted_name = connection.dialect.identifier_preparer.quote(name)
+        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name}"))
+
+
 def build_alembic_config(database_url: PostgresDsn) -> Config:
     return Config(
         toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
@@ -51,5 +64,4 @@ def create_temporary_database() -> Iterator[PostgresDsn]:
         prepare_database(database_url)
         yield database_url
     finally:
-        with connect_to_maintenance_database(database_url) as connection:
-            connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+        drop_database(database_url)
