@@ -15,9 +15,9 @@ import {GAP, RADIUS} from '../../styles/tokens';
 
 const FEED_ROTATIONS_DEG = [-8, 0, 8];
 const EXAMPLES = [
-  {purpose: 'messages', alignSelf: 'flex-start', marginHorizontal: '6%'},
-  {purpose: 'search', alignSelf: 'flex-end', marginHorizontal: '7%'},
-  {purpose: 'following', alignSelf: 'flex-start', marginHorizontal: '12%'},
+  {purpose: 'messages', alignSelf: 'flex-start', marginLeft: '6%'},
+  {purpose: 'search', alignSelf: 'flex-end', marginRight: '7%'},
+  {purpose: 'following', alignSelf: 'flex-start', marginLeft: '12%'},
 ] as const;
 
 /** Three tasks in front of the outlines of three blocked feeds. */

@@ -32,13 +32,22 @@ export function PurposeRow({
   const {formatDateTime} = useFormatter();
   const language = useLanguage();
   const now = useNow();
+  const isCompact = useIsCompactScreen();
   const {capability, state} = option;
   const {purpose} = capability;
   const isDisabled = state === 'paused' || state === 'unavailable';
+  // A compact row has no room for a badge beside the reason.
+  const hasBadges = state === 'unavailable' ? !isCompact : state !== 'paused';
 
   function getSubtitle(): string | null {
     if (state === 'unavailable') {
-      return getUnavailableReason(capability, language);
+      const reason = getUnavailableReason(capability, language);
+      return hasBadges
+        ? reason
+        : t('common.labelledValue', {
+            label: t('picker.unavailable'),
+            value: reason,
+          });
     }
     if (state === 'paused') {
       const opensAt = getPurposeOpensAt(access, purpose);
@@ -61,7 +70,7 @@ export function PurposeRow({
           tone={isDisabled ? 'neutral' : 'primary'}
         />
       }
-      trailing={<PurposeBadges {...option} />}
+      trailing={hasBadges && <PurposeBadges {...option} />}
       disabled={isDisabled}
       onPress={onPress}
     />
@@ -71,9 +80,6 @@ export function PurposeRow({
 function PurposeBadges({capability, state}: PurposeOption): ReactNode {
   const {t} = useTranslation();
   const isCompact = useIsCompactScreen();
-  if (state === 'paused') {
-    return null;
-  }
   if (state === 'unavailable') {
     return <Badge tone="neutral" label={t('picker.unavailable')} />;
   }
