@@ -13,6 +13,8 @@ const config = getDefaultConfig(__dirname);
 config.resolver.blockList = [
   ...config.resolver.blockList,
   ...UNBUNDLED_DIRECTORIES.map(createDirectoryPattern),
+  // An optional dependency of react-native-calendars, for components that Errand does not use.
+  createDirectoryPattern('node_modules/moment'),
 ];
 
 // Evaluates a module on first use, so that launch skips the other screens' libraries.
