@@ -18,7 +18,6 @@ const VARIANTS = {
   neutral: {mode: 'contained', background: 'surfaceVariant', text: 'onSurface'},
   destructive: {mode: 'contained', background: 'error', text: 'onError'},
   text: {mode: 'text', background: undefined, text: 'primary'},
-  destructiveText: {mode: 'text', background: undefined, text: 'error'},
 } as const;
 
 interface ButtonProps {
