@@ -6,7 +6,7 @@ import {bundledConfig} from './bundledConfig';
 import {configSchema} from './configSchema';
 
 // The server refuses an upload for the same reasons, in
-// server/app/config/schemas.py and compatibility.py.
+// server/app/config/schemas.py, consistency.py and compatibility.py.
 
 /**
  * Returns null when `value` is malformed or incomplete, opens a URL outside
