@@ -14,6 +14,18 @@ from app.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
 
+# Not HTTPStatus.phrase, which changed in Python 3.13 and would change openapi.json with it.
+STATUS_DESCRIPTIONS = {
+    400: "Bad Request",
+    401: "Unauthorized",
+    404: "Not Found",
+    409: "Conflict",
+    413: "Request Entity Too Large",
+    422: "Unprocessable Entity",
+    429: "Too Many Requests",
+    503: "Service Unavailable",
+}
+
 
 class ValidationIssue(ApiModel):
     path: str
@@ -46,7 +58,10 @@ class ApiError(Exception):
 
 def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
     """Build the `responses` argument of a route."""
-    return {status_code: {"model": ErrorResponse} for status_code in status_codes}
+    return {
+        status_code: {"model": ErrorResponse, "description": STATUS_DESCRIPTIONS[status_code]}
+        for status_code in status_codes
+    }
 
 
 def format_json_path(location: Sequence[int | str]) -> str:

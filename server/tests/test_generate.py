@@ -1,8 +1,11 @@
+import json
+
 import pytest
 
 from app.config.files import parse_platform_file
 from app.config.shipped import Manifest, load_platform_files
-from app.generate import update_manifest
+from app.factory import create_api
+from app.generate import OPENAPI_PATH, update_manifest
 from tests.helpers import build_file_content
 
 
@@ -31,3 +34,7 @@ async def test_exits_with_the_json_path_of_an_error_in_a_shipped_file(tmp_path, 
     assert str(exit_info.value) == (
         "instagram.json is not a valid platform file:\n  $.name: Input should be a valid string"
     )
+
+
+def test_the_openapi_file_matches_the_routes():
+    assert create_api().openapi() == json.loads(OPENAPI_PATH.read_bytes())
