@@ -5,6 +5,7 @@ import {
   countMinutesUntilEnd,
   getMinuteOfWeek,
   getWeeklyWindows,
+  mergeWindows,
   type TimeWindow,
 } from './windows';
 
@@ -12,7 +13,9 @@ import {
 const SEARCH_RANGE_MS = 15 * millisecondsInDay;
 
 function getEnabledWindows(routines: readonly Routine[]): TimeWindow[] {
-  return routines.filter(({enabled}) => enabled).flatMap(getWeeklyWindows);
+  return mergeWindows(
+    routines.filter(({enabled}) => enabled).flatMap(getWeeklyWindows),
+  );
 }
 
 export function isRoutineActive(routine: Routine, now: Date): boolean {

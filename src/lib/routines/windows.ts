@@ -57,3 +57,20 @@ export function countMinutesUntilEnd(
 ): number {
   return Math.max(0, end - start - countMinutesBetween(start, minuteOfWeek));
 }
+
+/** Joins the windows that overlap or are adjacent. */
+export function mergeWindows(windows: readonly TimeWindow[]): TimeWindow[] {
+  const sorted = [...windows].sort(
+    (first, second) => first.start - second.start,
+  );
+  const merged: TimeWindow[] = [];
+  for (const {start, end} of sorted) {
+    const previous = merged.at(-1);
+    if (previous && start <= previous.end) {
+      previous.end = Math.max(previous.end, end);
+    } else {
+      merged.push({start, end});
+    }
+  }
+  return merged;
+}
