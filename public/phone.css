@@ -187,3 +187,8 @@ div:has(> input[role='switch']) {
       sans-serif;
   }
 }
+
+/* Phones position glyphs at subpixels. Desktop hinting spaces words unevenly. */
+* {
+  text-rendering: geometricPrecision;
+}
