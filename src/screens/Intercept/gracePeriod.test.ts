@@ -139,7 +139,7 @@ test.each([
   [
     'at the limit',
     {usage: buildInstagramUsage(1800)},
-    /open again at 12:00\sAM tomorrow\.$/,
+    /open again at midnight\.$/,
   ],
 ])(
   'replaces Continue with the opening time %s',
