@@ -19,7 +19,6 @@ export const RESULTS_URL = 'https://m.youtube.com/results?search_query=pottery';
 export const VIDEO_URL = 'https://m.youtube.com/watch?v=7101';
 export const SHORT_URL = 'https://m.youtube.com/shorts/7101';
 export const YOUTUBE_HOME_URL = 'https://m.youtube.com/';
-export const INBOX_URL = 'https://www.instagram.com/direct/inbox/';
 export const INSTAGRAM_HOME_URL = 'https://www.instagram.com/';
 
 /** Starts from Home, and searches for "pottery". */
