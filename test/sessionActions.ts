@@ -37,7 +37,7 @@ export async function renderSearchSession(
   return services;
 }
 
-/** Launches the app for a signed-in Pro user and opens Instagram's INBOX_URL. */
+/** Launches the app for a signed-in Pro user and opens Instagram's inbox. */
 export async function renderMessagesSession(
   data: Partial<CollectionValues> = {},
 ): Promise<FakeServices> {
