@@ -78,3 +78,12 @@ export function toUsedMinutes(seconds: number): number {
 export function toRemainingMinutes(seconds: number): number {
   return Math.ceil(seconds / 60);
 }
+
+export function isUnderOneMinute(seconds: number): boolean {
+  return seconds > 0 && seconds < 60;
+}
+
+/** Returns the number of minutes without a unit, and "<1" for a shorter visit. */
+export function formatUsedMinutes(seconds: number): string {
+  return isUnderOneMinute(seconds) ? '<1' : String(toUsedMinutes(seconds));
+}

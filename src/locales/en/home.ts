@@ -12,7 +12,6 @@ export const home = {
   yourPlatforms: 'Your platforms',
   edit: 'Edit',
   editPlatforms: 'Edit platforms',
-  underOneMinute: '<1',
   ofLimit: 'of {{minutes}} min',
   cardLabel: '{{platform}}, {{used}} of {{limit}} min used, {{status}}',
   status: {

@@ -5,7 +5,6 @@ export const stats = {
   showWeek: 'Show week',
   chart: 'Minutes per day, last 7 days',
   underOneMinute: 'Under 1 min',
-  underOne: '<1',
   change: {
     less: '{{percent}}% less',
     more: '{{percent}}% more',

@@ -13,7 +13,6 @@ export const home: Translation<typeof en.home> = {
   yourPlatforms: '내 플랫폼',
   edit: '편집',
   editPlatforms: '플랫폼 편집',
-  underOneMinute: '<1',
   ofLimit: '/ {{minutes}}분',
   cardLabel: '{{platform}}, {{limit}}분 중 {{used}}분 사용, {{status}}',
   status: {

@@ -7,7 +7,6 @@ export const stats: Translation<typeof en.stats> = {
   showWeek: '주간 보기',
   chart: '최근 7일의 일별 사용 시간(분)',
   underOneMinute: '1분 미만',
-  underOne: '<1',
   change: {
     less: '{{percent}}% 감소',
     more: '{{percent}}% 증가',

@@ -13,7 +13,6 @@ export const home: Translation<typeof en.home> = {
   yourPlatforms: '我的平台',
   edit: '编辑',
   editPlatforms: '编辑平台',
-  underOneMinute: '<1',
   ofLimit: '/ {{minutes}} 分钟',
   cardLabel:
     '{{platform}}，已用 {{used}} 分钟，限额 {{limit}} 分钟，{{status}}',

@@ -7,7 +7,6 @@ export const stats: Translation<typeof en.stats> = {
   showWeek: '查看整周',
   chart: '近 7 天每日使用分钟数',
   underOneMinute: '不到 1 分钟',
-  underOne: '<1',
   change: {less: '减少 {{percent}}%', more: '增加 {{percent}}%', same: '持平'},
   comparison: '前一周：每天 {{duration}}',
   noComparison: '还没有前一周的数据可对比',

@@ -123,3 +123,14 @@ test('drops the check-in offer after another tab was shown', async () => {
 
   expect(screen.queryByText('Done for now?')).toBeNull();
 });
+
+test('adds visits of under a minute to today’s total', async () => {
+  const usage = [
+    buildUsageDay({secondsUsed: 40}),
+    buildUsageDay({targetId: 'instagram', secondsUsed: 40}),
+  ];
+
+  await renderApp(createFakeServices({usage}));
+
+  expect(screen.getByText('1')).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ import {useIsCompactScreen} from '../../hooks/useIsCompactScreen';
 import {getPlatformConfig} from '../../lib/config/appConfig';
 import type {Access} from '../../lib/limits/access';
 import {useConfig} from '../../lib/store/StoresContext';
-import {toUsedMinutes} from '../../lib/usage/usage';
+import {formatUsedMinutes, toUsedMinutes} from '../../lib/usage/usage';
 import {ROUTINE_ICONS} from '../../styles/routineIcons';
 import type {PlatformId} from '../../types/identifiers';
 
@@ -62,11 +62,7 @@ export function PlatformCard({
         </Text>
       </View>
       <Text variant="caption" color="onSurfaceVariant">
-        <Text variant="section">
-          {usedMin === 0 && usedSeconds > 0
-            ? t('home.underOneMinute')
-            : usedMin}
-        </Text>{' '}
+        <Text variant="section">{formatUsedMinutes(usedSeconds)}</Text>{' '}
         {t('home.ofLimit', {minutes: dailyLimitMin})}
       </Text>
       <ProgressBar

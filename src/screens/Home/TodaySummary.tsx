@@ -11,7 +11,7 @@ import {sumBy} from '../../lib/arrays';
 import type {Access} from '../../lib/limits/access';
 import {useCollection} from '../../lib/store/StoresContext';
 import {getDayKey} from '../../lib/time/dayKey';
-import {toRemainingMinutes, toUsedMinutes} from '../../lib/usage/usage';
+import {formatUsedMinutes, toRemainingMinutes} from '../../lib/usage/usage';
 
 interface TodaySummaryProps {
   /** One per platform on Home. */
@@ -27,7 +27,6 @@ export function TodaySummary({accesses, now}: TodaySummaryProps): ReactNode {
     useCollection('usage').filter(({date}) => date === today),
     row => row.blockedCount,
   );
-  const usedMin = sumBy(accesses, access => toUsedMinutes(access.usedSeconds));
   const remainingMin = sumBy(accesses, access =>
     toRemainingMinutes(access.remainingSeconds),
   );
@@ -43,9 +42,7 @@ export function TodaySummary({accesses, now}: TodaySummaryProps): ReactNode {
         size={isCompact ? 96 : 112}
         strokeWidth={isCompact ? 8 : 10}>
         <Text variant="title" allowFontScaling={false}>
-          {usedMin === 0 && usedSeconds > 0
-            ? t('home.underOneMinute')
-            : usedMin}
+          {formatUsedMinutes(usedSeconds)}
         </Text>
         <Text variant="chip" color="onSurfaceVariant" allowFontScaling={false}>
           {t('home.summary.minutesToday')}

@@ -5,10 +5,10 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {DayStats} from '../../lib/stats/weekStats';
-import {toUsedMinutes} from '../../lib/usage/usage';
+import {formatUsedMinutes} from '../../lib/usage/usage';
 import {COMPACT_FONT_SCALE} from '../../styles/tokens';
 import {BarPlot, MAX_BAR_HEIGHT, PLOT_HEIGHT} from './BarPlot';
-import {isUnderOneMinute, useFormatUsedTime} from './useFormatUsedTime';
+import {useFormatUsedTime} from './useFormatUsedTime';
 
 const MIN_BAR_HEIGHT = 3;
 /** Keeps a week of a few seconds from filling the chart. */
@@ -66,9 +66,7 @@ export function WeekChart({
           style={styles.column}>
           <View style={[styles.aboveBar, {paddingBottom: height + 3}]}>
             <ChartLabel isHighlighted={isHighlighted}>
-              {isUnderOneMinute(day.secondsUsed)
-                ? t('stats.underOne')
-                : toUsedMinutes(day.secondsUsed)}
+              {formatUsedMinutes(day.secondsUsed)}
             </ChartLabel>
           </View>
           <ChartLabel isHighlighted={isHighlighted}>

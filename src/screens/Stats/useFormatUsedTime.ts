@@ -1,10 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../hooks/useFormatter';
-import {toUsedMinutes} from '../../lib/usage/usage';
-
-export function isUnderOneMinute(seconds: number): boolean {
-  return seconds > 0 && seconds < 60;
-}
+import {isUnderOneMinute, toUsedMinutes} from '../../lib/usage/usage';
 
 /** Returns a formatter that never shows recorded time as "0 min". */
 export function useFormatUsedTime(): (seconds: number) => string {
